@@ -1,0 +1,41 @@
+import { describe, expect, it } from 'vitest';
+import { fromOsloDateTime, getPeriodBounds, toOsloDateTime, toOsloMonth } from './oslo-time';
+
+describe('toOsloDateTime', () => {
+  it('writes midnight as 00:00', () => {
+    expect(toOsloDateTime('2026-12-31T23:00:00.000Z')).toEqual({ date: '2027-01-01', time: '00:00' });
+  });
+
+  it.each(['2026-04-30T22:30:00.000Z', '2026-05-31T21:50:00.000Z'])('puts %s in May', (instant) => {
+    expect(toOsloMonth(instant)).toBe('2026-05');
+  });
+});
+
+describe('fromOsloDateTime', () => {
+  const repeatedTime = { date: '2026-10-25', time: '02:10' };
+
+  it('uses UTC+1 in winter', () => {
+    expect(fromOsloDateTime({ date: '2026-01-15', time: '08:00' })).toBe('2026-01-15T07:00:00.000Z');
+  });
+
+  it('resolves a repeated time to its first occurrence', () => {
+    expect(fromOsloDateTime(repeatedTime)).toBe('2026-10-25T00:10:00.000Z');
+  });
+
+  it('resolves a repeated time to the occurrence nearest to nearInstant', () => {
+    expect(fromOsloDateTime(repeatedTime, '2026-10-25T00:50:00.000Z')).toBe('2026-10-25T01:10:00.000Z');
+  });
+
+  it('moves a skipped time one hour forward', () => {
+    expect(fromOsloDateTime({ date: '2026-03-29', time: '02:30' })).toBe('2026-03-29T01:30:00.000Z');
+  });
+});
+
+describe('getPeriodBounds', () => {
+  it('runs from midnight to midnight in Oslo across a clock change', () => {
+    expect(getPeriodBounds({ from: '2026-10-01', to: '2026-10-31' })).toEqual({
+      start: '2026-09-30T22:00:00.000Z',
+      end: '2026-10-31T23:00:00.000Z',
+    });
+  });
+});

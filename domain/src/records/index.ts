@@ -1,0 +1,6 @@
+export * from './account-records';
+export * from './change-set';
+export * from './reference-data';
+export * from './report-records';
+export * from './synced-record';
+export * from './trip-records';

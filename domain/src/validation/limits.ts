@@ -1,0 +1,17 @@
+export const LIMITS = {
+  maxAmountNok: 100_000,
+  minDistanceKm: 0.1,
+  maxDistanceKm: 2000,
+  maxGpsDistanceKm: 20_000,
+  maxRateNok: 100,
+  maxPassengerCount: 8,
+  maxVisitCount: 200,
+  maxPurposeLength: 200,
+  maxAddressLength: 200,
+  maxNoteLength: 500,
+  maxNameLength: 100,
+  maxRegNoLength: 10,
+  maxEmailLength: 254,
+  minPasswordLength: 8,
+  maxPasswordLength: 200,
+} as const;
