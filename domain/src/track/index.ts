@@ -1,0 +1,3 @@
+export * from './geometry';
+export * from './route-projection';
+export * from './track-length';
