@@ -1,3 +1,4 @@
+export * from './fix';
 export * from './geometry';
 export * from './route-projection';
 export * from './track-length';
