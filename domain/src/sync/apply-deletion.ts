@@ -1,0 +1,23 @@
+import type { RecordKey } from '../records';
+import { flagClaimAsChanged } from './claimed-trips';
+import type { MutationOutcome, PushContext } from './push-context';
+
+/** A deletion wins against every edit, whatever their stamps, because the track and receipts cannot be restored. */
+export function applyDeletion({ kind, id }: RecordKey, { records, now }: PushContext): MutationOutcome {
+  if (kind === 'profile') return { status: 'rejected', code: 'invalid_record', fields: ['kind'] };
+
+  if (kind === 'trip') flagClaimAsChanged(records, id);
+  const expense = kind === 'expense' ? records.findRecord(kind, id) : undefined;
+  if (expense) flagClaimAsChanged(records, expense.tripId);
+
+  records.writeVersion({ kind, id, updatedAt: now, deleted: true });
+  return { status: 'stored' };
+}
+
+/** Deletes the expenses and suggestions of deleted trips. */
+export function deleteOrphans({ records, now }: PushContext): void {
+  for (const kind of ['expense', 'suggestion'] as const) {
+    const orphans = records.listRecords(kind).filter(({ tripId }) => records.isDeleted({ kind: 'trip', id: tripId }));
+    for (const { id } of orphans) records.writeVersion({ kind, id, updatedAt: now, deleted: true });
+  }
+}

@@ -1,0 +1,11 @@
+export * from './apply-mutations';
+export * from './canonical-json';
+export { hasExpenseChanged, hasTripChanged } from './claimed-trips';
+export * from './mutations';
+export * from './protocol';
+export * from './record-version';
+export * from './references';
+export * from './reprice-trips';
+export * from './stamps';
+export * from './track-tuples';
+export * from './trip-addresses';

@@ -1,0 +1,23 @@
+import { type ChangeSet, RECORD_KINDS } from '../records';
+import type { Mutation } from './protocol';
+
+type MutationType = Pick<Mutation, 'kind' | 'operation'>;
+
+/** A trip is deleted after the expenses and suggestions are written, because a merge moves them to another trip. */
+function getSortIndex({ kind, operation }: MutationType): number {
+  const isTripDeletion = kind === 'trip' && operation === 'delete';
+  return isTripDeletion ? RECORD_KINDS.indexOf('expense') + 0.5 : RECORD_KINDS.indexOf(kind);
+}
+
+/** Sorts stably into dependency order. A client sorts its whole queue before it divides the queue into pushes. */
+export function sortMutations<Item extends MutationType>(mutations: Item[]): Item[] {
+  return [...mutations].sort((a, b) => getSortIndex(a) - getSortIndex(b));
+}
+
+/** The records of `changeSet` must already be stamped. Its tracks are uploaded separately. */
+export function createMutations({ upserts = [], deletions = [] }: ChangeSet, createId: () => string): Mutation[] {
+  return [
+    ...upserts.map((upsert): Mutation => ({ mutationId: createId(), operation: 'upsert', ...upsert })),
+    ...deletions.map(({ kind, id }): Mutation => ({ mutationId: createId(), operation: 'delete', kind, id })),
+  ];
+}
