@@ -1,0 +1,4 @@
+export * from './attach-favourites';
+export * from './favourite-form';
+export * from './favourite-visits';
+export * from './search-favourites';

@@ -1,0 +1,57 @@
+import { normaliseLine, normaliseRegNo } from '../format';
+import { type ChangeSet, type SyncedRecord, tagRecords, UNSAVED, type Vehicle } from '../records';
+import { validateVehicle } from '../validation';
+import type { FormResult } from './form-result';
+
+export type VehicleFormValues = Omit<Vehicle, keyof SyncedRecord>;
+
+export function createVehicle(id: string): Vehicle {
+  return { id, updatedAt: UNSAVED, regNo: '', label: '', isDefault: false };
+}
+
+export function toVehicleFormValues({ id, updatedAt, ...values }: Vehicle): VehicleFormValues {
+  return values;
+}
+
+export function applyVehicleForm(vehicle: Vehicle, values: VehicleFormValues): FormResult<Vehicle> {
+  const record: Vehicle = {
+    ...vehicle,
+    regNo: normaliseRegNo(values.regNo),
+    label: normaliseLine(values.label),
+    isDefault: values.isDefault,
+  };
+  return { record, issues: validateVehicle(record) };
+}
+
+/** Puts the default vehicle first. Edits on two devices can leave none or several marked; `regNo` then decides. */
+export function sortVehicles(vehicles: Vehicle[]): Vehicle[] {
+  return [...vehicles].sort((a, b) => Number(b.isDefault) - Number(a.isDefault) || (a.regNo < b.regNo ? -1 : 1));
+}
+
+export function findDefaultVehicle(vehicles: Vehicle[]): Vehicle | undefined {
+  return sortVehicles(vehicles)[0];
+}
+
+/** Returns the vehicles whose `isDefault` must change for only `defaultVehicle` to have it. */
+function moveDefault(vehicles: Vehicle[], defaultVehicle: Vehicle | undefined): Vehicle[] {
+  return vehicles
+    .filter((vehicle) => vehicle.isDefault !== (vehicle.id === defaultVehicle?.id))
+    .map((vehicle) => ({ ...vehicle, isDefault: !vehicle.isDefault }));
+}
+
+/** Leaves exactly one default vehicle. */
+export function saveVehicle(vehicle: Vehicle, storedVehicles: Vehicle[]): ChangeSet {
+  const otherVehicles = storedVehicles.filter(({ id }) => id !== vehicle.id);
+  const isDefault = vehicle.isDefault || otherVehicles.length === 0;
+  const defaultVehicle = isDefault ? vehicle : findDefaultVehicle(otherVehicles);
+  return { upserts: tagRecords('vehicle', [{ ...vehicle, isDefault }, ...moveDefault(otherVehicles, defaultVehicle)]) };
+}
+
+/** Leaves exactly one default vehicle, unless none remains. */
+export function deleteVehicle(vehicleId: string, storedVehicles: Vehicle[]): ChangeSet {
+  const otherVehicles = storedVehicles.filter(({ id }) => id !== vehicleId);
+  return {
+    upserts: tagRecords('vehicle', moveDefault(otherVehicles, findDefaultVehicle(otherVehicles))),
+    deletions: [{ kind: 'vehicle', id: vehicleId }],
+  };
+}
