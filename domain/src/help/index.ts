@@ -1,0 +1,2 @@
+export * from './help-article';
+export * from './help-articles';
