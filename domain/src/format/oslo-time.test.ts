@@ -22,8 +22,8 @@ describe('fromOsloDateTime', () => {
     expect(fromOsloDateTime(repeatedTime)).toBe('2026-10-25T00:10:00.000Z');
   });
 
-  it('resolves a repeated time to the occurrence nearest to nearInstant', () => {
-    expect(fromOsloDateTime(repeatedTime, '2026-10-25T00:50:00.000Z')).toBe('2026-10-25T01:10:00.000Z');
+  it('resolves a repeated time to the side of the clock change that nearInstant is on', () => {
+    expect(fromOsloDateTime(repeatedTime, '2026-10-25T01:00:00.000Z')).toBe('2026-10-25T01:10:00.000Z');
   });
 
   it('moves a skipped time one hour forward', () => {

@@ -40,7 +40,8 @@ export function toOsloMonth(instant: Instant): CalendarMonth {
 }
 
 /**
- * A time in the hour that repeats in October resolves to the occurrence nearest to `nearInstant`, else to the first.
+ * A time in the hour that repeats in October resolves to the side of the clock change that `nearInstant` is on,
+ * else to its first occurrence.
  * A time in the hour that is skipped in March moves one hour forward.
  */
 export function fromOsloDateTime({ date, time }: OsloDateTime, nearInstant?: Instant): Instant {
@@ -49,8 +50,8 @@ export function fromOsloDateTime({ date, time }: OsloDateTime, nearInstant?: Ins
   const winterInstant = toInstant(wallClockMs - HOUR_MS);
   if (toOsloTime(summerInstant) !== time) return winterInstant;
   if (toOsloTime(winterInstant) !== time || nearInstant === undefined) return summerInstant;
-  const midpointMs = wallClockMs - 1.5 * HOUR_MS;
-  return Date.parse(nearInstant) > midpointMs ? winterInstant : summerInstant;
+  const clockChangeInstant = `${date}T01:00:00.000Z`;
+  return nearInstant >= clockChangeInstant ? winterInstant : summerInstant;
 }
 
 /** A trip belongs to `period` when `start <= startedAt < end`. */

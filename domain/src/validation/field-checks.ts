@@ -10,6 +10,7 @@ export type ValidationCode =
   | 'invalid_character'
   | 'invalid_email'
   | 'invalid_date'
+  | 'invalid_time'
   | 'end_before_start'
   | 'override_reason_required'
   | 'exceeds_distance';

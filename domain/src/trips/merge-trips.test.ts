@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest';
+import { buildExpense, buildTrip, createTestId, RATE_TABLES } from '../../test/builders';
+import type { Trip } from '../records';
+import { findMergeBlocker, type MergeBlocker } from './merge-blockers';
+import { combineTrips, mergeTrips } from './merge-trips';
+
+const outbound = buildTrip({ id: 'outbound', favouriteId: 'customer' });
+const inbound = buildTrip({
+  id: 'inbound',
+  startedAt: '2026-05-04T07:00:00.000Z',
+  startAddress: outbound.endAddress,
+  startLat: outbound.endLat,
+  endAddress: outbound.startAddress,
+  endLat: outbound.startLat,
+});
+
+describe('combineTrips', () => {
+  it('turns the stop between the trips into a visit', () => {
+    expect(combineTrips(outbound, inbound).visits).toEqual([
+      {
+        lat: 60.003,
+        lng: 10.748,
+        address: 'Maridalsveien 600, Oslo',
+        favouriteId: 'customer',
+        arrivedAt: '2026-05-04T06:20:00.000Z',
+        durationMinutes: 40,
+      },
+    ]);
+  });
+
+  it('names a stop without coordinates in the route note', () => {
+    expect(combineTrips({ ...outbound, endLat: null }, { ...inbound, startLat: null }).routeNote).toBe(
+      'Via Maridalsveien 600, Oslo',
+    );
+  });
+
+  it('keeps both purposes', () => {
+    expect(combineTrips(outbound, { ...inbound, purpose: 'Varelevering' }).purpose).toBe('Kundemøte; Varelevering');
+  });
+
+  it('is a draft if either trip is', () => {
+    expect(combineTrips(outbound, { ...inbound, state: 'draft' }).state).toBe('draft');
+  });
+});
+
+describe('mergeTrips', () => {
+  it('moves the expenses to the first trip and deletes the second', () => {
+    const changeSet = mergeTrips({
+      first: { trip: outbound, expenses: [], suggestions: [], points: [] },
+      second: { trip: inbound, expenses: [buildExpense({ tripId: 'inbound' })], suggestions: [], points: [] },
+      rateTables: RATE_TABLES,
+      createId: createTestId,
+    });
+    expect(changeSet).toMatchObject({
+      upserts: [
+        { record: { id: 'outbound', distanceKm: 20, amountNok: 89.6 } },
+        { kind: 'expense', record: { tripId: 'outbound' } },
+      ],
+      deletions: [{ kind: 'trip', id: 'inbound' }],
+    });
+  });
+});
+
+describe('findMergeBlocker', () => {
+  it('finds none for a trip and its return', () => {
+    expect(findMergeBlocker(outbound, inbound)).toBeNull();
+  });
+
+  it.each<[MergeBlocker, Partial<Trip>]>([
+    ['different_report', { reportId: 'report' }],
+    ['overlapping', { startedAt: '2026-05-04T06:19:00.000Z' }],
+    ['not_consecutive', { startedAt: '2026-05-05T06:21:00.000Z' }],
+    ['not_connected', { startLat: 60.1 }],
+    ['different_type', { type: 'private' }],
+    ['different_source', { gpsDistanceKm: null }],
+    ['different_vehicle', { vehicleId: 'vehicle' }],
+    ['different_passengers', { passengerCount: 1 }],
+    ['different_rate', { perKmNok: 5.3 }],
+    ['exceeds_limits', { purpose: 'x'.repeat(200) }],
+  ])('finds %s', (expectedBlocker, overrides) => {
+    expect(findMergeBlocker(outbound, { ...inbound, ...overrides })).toBe(expectedBlocker);
+  });
+});
