@@ -1,10 +1,13 @@
 import type { Report, ReportLine } from '../records';
-import { toCanonicalJson } from './canonical-json';
+import { toCanonicalJson } from '../sync/canonical-json';
 import { type LineChanges, listSignedLines } from './report-totals';
 import { sortByKey } from './sort-by-key';
 
-/** These come from other records. Renaming or deleting a vehicle or a favourite changes no trip. */
-const LOOKED_UP_FIELDS: (keyof ReportLine)[] = ['vehicleRegNo', 'favouriteName'];
+/** Ignores the names that come from other records: renaming a vehicle or a favourite changes no trip. */
+function getLineKey(line: ReportLine): string {
+  const visits = line.visits.map((visit) => ({ ...visit, favouriteName: '' }));
+  return line.startedAt + toCanonicalJson({ ...line, vehicleRegNo: '', favouriteName: '', visits });
+}
 
 /**
  * Subtracts the lines of `deliveredReports` from `currentLines`, as multisets. The result does not depend on the order
@@ -13,7 +16,7 @@ const LOOKED_UP_FIELDS: (keyof ReportLine)[] = ['vehicleRegNo', 'favouriteName']
 export function computeLineChanges(currentLines: ReportLine[], deliveredReports: Report[]): LineChanges {
   const balancesByKey = new Map<string, { line: ReportLine; count: number }>();
   function addToBalance(line: ReportLine, count: number): void {
-    const key = line.startedAt + toCanonicalJson(line, LOOKED_UP_FIELDS);
+    const key = getLineKey(line);
     const balance = balancesByKey.get(key) ?? { line, count: 0 };
     balancesByKey.set(key, { ...balance, count: balance.count + count });
   }

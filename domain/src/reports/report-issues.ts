@@ -1,5 +1,6 @@
 import { toOsloDate } from '../format';
 import type { CalendarDate, Expense, ExpenseKind, Trip } from '../records';
+import { findOverlappingTrips } from '../trips';
 import { sortTripsByStart } from './report-lines';
 import { groupByTripId, type ReportSource } from './report-source';
 
@@ -37,12 +38,12 @@ function hasUnnamedPassenger(trip: Trip): boolean {
 }
 
 /** Returns the trips that start before an earlier one has ended: often one drive that was entered twice. */
-function findOverlappingTrips(trips: Trip[]): Trip[] {
+function listOverlappingTrips(trips: Trip[]): Trip[] {
   const overlappingTrips: Trip[] = [];
-  let latestEnd = '';
+  let latestEndingTrip: Trip | undefined;
   for (const trip of sortTripsByStart(trips)) {
-    if (trip.startedAt.slice(0, 16) < latestEnd.slice(0, 16)) overlappingTrips.push(trip);
-    if (trip.endedAt > latestEnd) latestEnd = trip.endedAt;
+    if (latestEndingTrip) overlappingTrips.push(...findOverlappingTrips(latestEndingTrip, [trip]));
+    if (!latestEndingTrip || trip.endedAt > latestEndingTrip.endedAt) latestEndingTrip = trip;
   }
   return overlappingTrips;
 }
@@ -85,7 +86,7 @@ export function listTripWarnings(trips: Trip[], source: ReportSource): ReportIss
     (expense) => expense.receiptUri === null && isReceiptRequired(expense),
   );
   return [
-    ...createTripIssues('overlapping_trip', findOverlappingTrips(trips)),
+    ...createTripIssues('overlapping_trip', listOverlappingTrips(trips)),
     ...createExpenseIssues('missing_receipt', undocumentedExpenses),
     ...createTripIssues('open_suggestions', tripsWithOpenSuggestions),
   ];

@@ -1,5 +1,4 @@
-import type { Report } from '../records';
-import { toCanonicalJson } from './canonical-json';
+import { isDeepEqual, type Report } from '../records';
 import { generateCopy, generateReport } from './generate-report';
 import { canGenerateReport, previewClaim, previewCorrection, type ReportPreview } from './report-preview';
 import type { ReportSource } from './report-source';
@@ -40,8 +39,8 @@ function regenerateReport(report: Report, source: ReportSource): Report | null {
     : null;
 }
 
-function serialiseContent({ originalReportId, periodFrom, periodTo, snapshot }: Report): string {
-  return toCanonicalJson({ originalReportId, periodFrom, periodTo, snapshot });
+function pickContent({ originalReportId, periodFrom, periodTo, snapshot }: Report): Partial<Report> {
+  return { originalReportId, periodFrom, periodTo, snapshot };
 }
 
 /**
@@ -54,5 +53,5 @@ export function findSendRefusal(report: Report, source: ReportSource): SendRefus
   if (report.kind === 'claim' && report.tripIds.some((id) => claimedTripIds.has(id))) return 'trips_already_claimed';
 
   const currentReport = report.isDiscarded ? null : regenerateReport(report, otherSource);
-  return currentReport && serialiseContent(currentReport) === serialiseContent(report) ? null : 'report_stale';
+  return currentReport && isDeepEqual(pickContent(currentReport), pickContent(report)) ? null : 'report_stale';
 }
