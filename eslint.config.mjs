@@ -31,6 +31,7 @@ export default defineConfig([
       ...typescriptConfigs.strict.at(-1).rules,
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       // The type checker reports these, and the rules parse every imported package.
       'import/namespace': 'off',
       'import/default': 'off',
