@@ -1,0 +1,98 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'no.veilogg.app';
+const BRAND_COLOR = '#2D6AF4';
+
+/** The explanations in iOS's permission prompts. Android words its own prompts. */
+const PERMISSION_TEXTS = {
+  en: {
+    NSLocationWhenInUseUsageDescription: 'Veilogg uses your location to measure the trips that you start.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'Veilogg keeps measuring a trip that you have started while the screen is locked, until you press Stop.',
+    NSCameraUsageDescription: 'Veilogg uses the camera to photograph receipts for your expenses.',
+    NSPhotoLibraryUsageDescription: 'Veilogg attaches the receipt photos that you choose to your expenses.',
+  },
+  nb: {
+    NSLocationWhenInUseUsageDescription: 'Veilogg bruker posisjonen din til å måle turene du starter.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'Veilogg fortsetter å måle en tur du har startet når skjermen er låst, helt til du trykker Stopp.',
+    NSCameraUsageDescription: 'Veilogg bruker kameraet til å ta bilde av kvitteringer for utleggene dine.',
+    NSPhotoLibraryUsageDescription: 'Veilogg legger kvitteringsbildene du velger, ved utleggene dine.',
+  },
+};
+
+const config: ExpoConfig = {
+  name: 'Veilogg',
+  slug: 'veilogg',
+  scheme: 'veilogg',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: { ios: PERMISSION_TEXTS.en }, nb: { ios: PERMISSION_TEXTS.nb } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The server holds the backup. The phone's location history stays out of the device backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // The template and the libraries declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  plugins: [
+    '@rnmapbox/maps',
+    // Before Android 10, the camera needs the external storage permission.
+    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['nb', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.en.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, enableRemoteNotifications: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#F8FAFC',
+        dark: { image: './assets/splash-icon.png', backgroundColor: '#081320' },
+      },
+    ],
+  ],
+};
+
+export default config;

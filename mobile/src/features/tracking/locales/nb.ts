@@ -1,0 +1,83 @@
+import type { en } from './en';
+
+export const nb: typeof en = {
+  routeMap: 'Kart over ruten',
+  greeting: 'Hei, {{name}}',
+  start: 'Start',
+  stop: 'Stopp',
+  startHint: 'Registrerer turen med GPS',
+  stopHint: 'Avslutter turen og åpner den',
+  startFailed: 'Turen startet ikke, og ingenting registreres. Sjekk at telefonen har ledig plass, og prøv igjen.',
+  stopFailed: 'Turen kunne ikke lagres ennå. Ingenting er tapt. Frigjør litt plass, og trykk Stopp igjen.',
+  tripWasDivided: 'Du sto parkert i over 2 timer, så kjøringen er lagret som {{count}} turer.',
+  recordingExpired: 'Registreringen ble avsluttet etter 12 timer uten kjøring. Turen ligger i kjøreboken.',
+  summary: {
+    title: 'Godtgjørelse i {{month}}',
+    distance: 'Jobbkjøring',
+    trips: 'Turer',
+    expenses: 'Utlegg',
+  },
+  shortcuts: {
+    drafts_one: '{{count}} tur mangler formål',
+    drafts_other: '{{count}} turer mangler formål',
+    unsent: 'Send rapporten for {{month}}',
+    unsentTrips_one: '{{count}} jobbtur er ikke sendt inn',
+    unsentTrips_other: '{{count}} jobbturer er ikke sendt inn',
+    addTrip: 'Legg til tur',
+    favourites: 'Favoritter',
+  },
+  recording: {
+    title: 'Underveis',
+    distance: 'Avstand',
+    elapsed: 'Tid',
+    currentPlace: 'Her er du',
+    unknownPlace: 'Ukjent sted',
+    waitingForPosition: 'Finner posisjonen din …',
+    status: {
+      recording: 'Registrerer',
+      paused: 'På pause',
+      searching: 'Venter på GPS',
+      noSignal: 'Ingen GPS',
+      interrupted: 'Registrerer ikke',
+    },
+    paused: 'Parkert siden {{time}}. Turen fortsetter når du kjører, og Stopp avslutter den kl. {{time}}.',
+    noSignal: 'Siste posisjon for {{count}} min siden. Når signalet er tilbake, regnes strekningen som en rett linje.',
+    writeFailed: 'Posisjonene kan ikke lagres. Frigjør plass på telefonen. Det som er registrert så langt, er trygt.',
+    updatesFailed: 'Telefonen leverer ikke posisjoner. Det som er registrert så langt, er trygt.',
+    resume: 'Prøv igjen',
+  },
+  access: {
+    denied: {
+      title: 'Ingen tilgang til posisjon',
+      message: 'Veilogg trenger posisjonen din for å registrere en tur. Du kan fortsatt legge til turer manuelt.',
+    },
+    serviceOff: {
+      title: 'Stedstjenester er slått av',
+      message: 'Slå på posisjon i telefonens innstillinger for å registrere en tur.',
+    },
+    approximate: {
+      title: 'Nøyaktig posisjon er av',
+      message: 'Omtrentlig posisjon kan ikke måle avstanden. Gi Veilogg tilgang til nøyaktig posisjon.',
+    },
+    whileUsing: {
+      title: 'Posisjon bare ved bruk',
+      message: 'Registreringen stopper i bakgrunnen hvis telefonen lukker Veilogg. Velg «Alltid» for å være sikker.',
+    },
+    openSettings: 'Åpne innstillinger',
+  },
+  commands: {
+    start: 'Start tur',
+    stop: 'Stopp tur',
+    linksAreOff: 'En lenke prøvde å starte eller stoppe en tur. Slå på dette i Innstillinger for å tillate det.',
+    nothingToStop: 'Ingen tur registreres nå.',
+  },
+  notifications: {
+    channelName: 'Påminnelser',
+    recordingTitle: 'Veilogg registrerer turen',
+    recordingBody: 'Åpne appen og trykk Stopp når du er fremme.',
+    pauseTitle: 'Er du fremme?',
+    pauseBody: 'Ingen kjøring på 15 minutter. Trykk Stopp hvis turen er over. Ellers fortsetter den når du kjører.',
+    monthlyTitle: 'På tide å sende {{month}}',
+    monthlyBody: 'Du har jobbturer som ikke er sendt inn.',
+  },
+};
