@@ -35,6 +35,17 @@ describe('a ferry crossing', () => {
     expect(listMatches(route).map(({ ferryKm }) => ferryKm)).toEqual([8, 8]);
   });
 
+  it("keeps its length when fixes scatter across a quay's radius", () => {
+    const route = [5000, 12_770, 12_730, 13_000].map((northM) => ({ northM, speedKmh: 24 }));
+    expect(listMatches(route)).toMatchObject([{ ferryKm: 8.1 }]);
+  });
+
+  it('is found in each direction between quays 240 m apart', () => {
+    const quays = [buildQuay('Sør', { northM: 0 }), buildQuay('Nord', { northM: 240 })];
+    const route = [-1000, 1000, -1000].map((northM) => ({ northM, speedKmh: 10 }));
+    expect(listMatches(route, quays).map(({ label }) => label)).toEqual(['Sør – Nord', 'Nord – Sør']);
+  });
+
   it('continues through an intermediate quay', () => {
     const quays = [...FERRY_QUAYS, buildQuay('Midtøya', { northM: 9000 })];
     expect(listMatches(FERRY_ROUTE, quays)).toMatchObject([{ label: 'Sørkaia – Nordkaia', ferryKm: 8 }]);

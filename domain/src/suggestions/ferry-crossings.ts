@@ -10,28 +10,31 @@ const MAX_FERRY_SPEED_KMH = 45;
 /** The sailed length over the straight distance. The road around a fjord is longer than this. */
 const MAX_DETOUR_RATIO = 1.8;
 
+/** A shorter movement away from a quay and back is manoeuvring or GPS noise. */
+const MIN_EXCURSION_M = 200;
+
 export interface FerryCrossing {
   departure: Approach;
   arrival: Approach;
   lengthM: number;
 }
 
-/** Returns one approach, the nearest, for each unbroken stay within a quay's radius. */
+function hasLeftQuayBetween(track: TrackPoint[], first: Approach, second: Approach): boolean {
+  const limitM = Math.max(first.distanceM, second.distanceM) + MIN_EXCURSION_M;
+  return sliceTrack(track, first, second).some((point) => getDistanceM(point, first.tollPoint) > limitM);
+}
+
+/** Returns the nearest approach for each time that the track calls at a quay. */
 function listQuayCalls(track: TrackPoint[], quays: TollPoint[]): Approach[] {
-  const stays: { nearest: Approach; lastSegmentIndex: number }[] = [];
+  const endedCalls: Approach[] = [];
+  const latestCalls = new Map<TollPoint, Approach>();
   for (const approach of listApproaches(track, quays)) {
-    const { tollPoint, segmentIndex, from } = approach;
-    const stay = stays.find(
-      ({ nearest, lastSegmentIndex }) => nearest.tollPoint === tollPoint && lastSegmentIndex === segmentIndex - 1,
-    );
-    if (stay && getDistanceM(from, tollPoint) <= tollPoint.radiusM) {
-      stay.lastSegmentIndex = segmentIndex;
-      if (approach.distanceM < stay.nearest.distanceM) stay.nearest = approach;
-    } else {
-      stays.push({ nearest: approach, lastSegmentIndex: segmentIndex });
-    }
+    const call = latestCalls.get(approach.tollPoint);
+    const hasEnded = call !== undefined && hasLeftQuayBetween(track, call, approach);
+    if (hasEnded) endedCalls.push(call);
+    if (!call || hasEnded || approach.distanceM < call.distanceM) latestCalls.set(approach.tollPoint, approach);
   }
-  return stays.map((stay) => stay.nearest).sort(compareByTime);
+  return [...endedCalls, ...latestCalls.values()].sort(compareByTime);
 }
 
 function areConnected(first: TollPoint, second: TollPoint): boolean {
