@@ -18,7 +18,7 @@ export function composeReportMail(report: Report): ReportMail {
   const subject = `${getReportTitle(snapshot)}, ${period} – ${claimantName}`;
   const facts = [
     `${texts.period}: ${period}`,
-    `${texts.distance}: ${formatKm(report.totalKm, language)}`,
+    `${isCorrection(snapshot) ? texts.distanceChange : texts.distance}: ${formatKm(report.totalKm, language)}`,
     `${getTotalLabel(report, language)}: ${formatNok(report.totalNok, language)}`,
     `${texts.reference}: ${snapshot.reference}`,
     ...(isCorrection(snapshot) ? [`${texts.corrects}: ${snapshot.correctedReference}`] : []),

@@ -91,7 +91,7 @@ function typesetKeyFigures(report: Report): Block[] {
   const totals = computeReportTotals(snapshot);
   const figures: KeyFigure[] = [
     [isCorrection(snapshot) ? texts.changedTripCount : texts.tripCount, String(totals.tripCount)],
-    [texts.distance, formatKm(totals.totalKm, language)],
+    [isCorrection(snapshot) ? texts.distanceChange : texts.distance, formatKm(totals.totalKm, language)],
     ...(isCorrection(snapshot) ? listCorrectionFigures(snapshot) : listClaimFigures(snapshot)),
   ];
   const totalFigure: KeyFigure = [getTotalLabel(report, language), formatNok(totals.totalNok, language)];

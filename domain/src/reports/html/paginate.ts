@@ -11,7 +11,7 @@ export interface Section {
   total?: Block[];
 }
 
-const TITLE_HEIGHT_PX = 34;
+const TITLE_HEIGHT_PX = 40;
 
 /** A section starts on a new page unless this many of its rows fit on the current one. */
 const MIN_OPENING_ROW_COUNT = 3;

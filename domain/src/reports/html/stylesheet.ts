@@ -46,7 +46,7 @@ footer { height: ${FOOTER_HEIGHT_PX}px; padding-top: 12px; }
 .row { display: flex; }
 .cell { flex: none; padding: 0 ${CELL_PADDING_PX}px; }
 .numeric { display: flex; flex-direction: column; align-items: flex-end; }
-.heading { padding: 16px ${CELL_PADDING_PX}px 0; font-size: 13px; font-weight: 700; }
+.heading { padding: 22px ${CELL_PADDING_PX}px 0; font-size: 13px; font-weight: 700; }
 .head { border-bottom: 1px solid #1b2638; }
 .line, .reversed { border-bottom: 1px solid #d9e0ea; }
 .reversed { background: #f4f6f9; color: #55657c; }

@@ -12,11 +12,11 @@ function listTripColumns(language: Language): Column[] {
   const { columns, total } = REPORT_TEXTS[language];
   return [
     { title: columns.number, widthPx: 42 },
-    { title: columns.dateAndTime, widthPx: 96 },
-    { title: columns.route, widthPx: 264 },
-    { title: columns.purpose, widthPx: 180 },
-    { title: columns.supplements, widthPx: 140 },
-    { title: columns.km, widthPx: 60, isNumeric: true },
+    { title: columns.dateAndTime, widthPx: 84 },
+    { title: columns.route, widthPx: 294 },
+    { title: columns.purpose, widthPx: 172 },
+    { title: columns.supplements, widthPx: 136 },
+    { title: columns.km, widthPx: 54, isNumeric: true },
     { title: columns.rate, widthPx: 42, isNumeric: true },
     { title: columns.allowance, widthPx: 78, isNumeric: true },
     { title: columns.expenses, widthPx: 68, isNumeric: true },

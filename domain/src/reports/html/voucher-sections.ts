@@ -14,7 +14,7 @@ export type ReceiptImages = ReadonlyMap<string, string>;
 
 const RECEIPTS_PER_PAGE = 3;
 const RECEIPT_COLUMN: Column = { widthPx: Math.floor(CONTENT_WIDTH_PX / RECEIPTS_PER_PAGE) };
-const RECEIPT_HEIGHT_PX = 590;
+const RECEIPT_HEIGHT_PX = 596;
 
 function formatVoucherTime({ date, passedAt }: Voucher): string {
   return passedAt === null ? formatDate(date) : `${formatDate(date)} ${toOsloTime(passedAt)}`;
