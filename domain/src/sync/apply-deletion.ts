@@ -4,7 +4,8 @@ import type { MutationOutcome, PushContext } from './push-context';
 
 /** A deletion wins against every edit, whatever their stamps, because the track and receipts cannot be restored. */
 export function applyDeletion({ kind, id }: RecordKey, { records, now }: PushContext): MutationOutcome {
-  if (kind === 'profile') return { status: 'rejected', code: 'invalid_record', fields: ['kind'] };
+  // A report is discarded and never deleted, because an offline device may already have shared its files.
+  if (kind === 'profile' || kind === 'report') return { status: 'rejected', code: 'invalid_record', fields: ['kind'] };
 
   if (kind === 'trip') flagClaimAsChanged(records, id);
   const expense = kind === 'expense' ? records.findRecord(kind, id) : undefined;

@@ -1,16 +1,15 @@
-import type { Expense, Trip } from '../records';
-import { toCanonicalJson } from './canonical-json';
+import { type Expense, isDeepEqual, type Trip } from '../records';
 import type { WorkingSet } from './working-set';
 
 /** Compares what the driver entered or recorded, without the stamp and the fields that the server derives. */
 export function hasTripChanged(stored: Trip, edit: Trip): boolean {
   const { updatedAt, state, reportId, rateId, perKmNok, passengerPerKmNok, amountNok } = stored;
   const comparableEdit = { ...edit, updatedAt, state, reportId, rateId, perKmNok, passengerPerKmNok, amountNok };
-  return toCanonicalJson(comparableEdit) !== toCanonicalJson(stored);
+  return !isDeepEqual(comparableEdit, stored);
 }
 
 export function hasExpenseChanged(stored: Expense, edit: Expense): boolean {
-  return toCanonicalJson({ ...edit, updatedAt: stored.updatedAt }) !== toCanonicalJson(stored);
+  return !isDeepEqual({ ...edit, updatedAt: stored.updatedAt }, stored);
 }
 
 /** Flags the report that claimed the trip, and returns the trip to `complete`. No `updatedAt` changes. */

@@ -3,10 +3,10 @@ import type { Mutation } from './protocol';
 
 type MutationType = Pick<Mutation, 'kind' | 'operation'>;
 
-/** A trip is deleted after the expenses and suggestions are written, because a merge moves them to another trip. */
+/** A trip is deleted last, because a merge first moves its expenses and suggestions to another trip. */
 function getSortIndex({ kind, operation }: MutationType): number {
   const isTripDeletion = kind === 'trip' && operation === 'delete';
-  return isTripDeletion ? RECORD_KINDS.indexOf('expense') + 0.5 : RECORD_KINDS.indexOf(kind);
+  return isTripDeletion ? RECORD_KINDS.length : RECORD_KINDS.indexOf(kind);
 }
 
 /** Sorts stably into dependency order. A client sorts its whole queue before it divides the queue into pushes. */

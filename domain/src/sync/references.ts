@@ -26,7 +26,6 @@ export function listReferences({ kind, record }: TaggedRecord): Reference[] {
       return [
         ...createReferences('recipientId', 'recipient', [record.recipientId]),
         ...createReferences('originalReportId', 'report', [record.originalReportId]),
-        ...createReferences('tripIds', 'trip', record.tripIds),
       ];
     default:
       return [];

@@ -1,5 +1,6 @@
 import { priceTrip } from '../allowance';
-import type { Expense, Report, Suggestion, TaggedRecord, Trip } from '../records';
+import type { Expense, Suggestion, TaggedRecord, Trip } from '../records';
+import { resolvePushedReport } from '../reports';
 import { hasTripChanged } from './claimed-trips';
 import type { PushContext } from './push-context';
 import { fillTripAddresses, listTripAddresses } from './trip-addresses';
@@ -50,11 +51,6 @@ function resolveTripChild<Child extends Expense | Suggestion>(
   return stored && records.isDeleted({ kind: 'trip', id: edit.tripId }) ? { ...edit, tripId: stored.tripId } : edit;
 }
 
-function resolveReport(edit: Report): Report {
-  const status = edit.status === 'sent' ? 'generated' : edit.status;
-  return { ...edit, status, sentAt: null, isChangedAfterSending: false };
-}
-
 /** Returns the edit with the server's values in the fields that a client cannot set. */
 export function resolveEdit({ kind, record }: TaggedRecord, context: PushContext): TaggedRecord {
   switch (kind) {
@@ -65,7 +61,7 @@ export function resolveEdit({ kind, record }: TaggedRecord, context: PushContext
     case 'suggestion':
       return { kind, record: resolveTripChild(kind, record, context) };
     case 'report':
-      return { kind, record: resolveReport(record) };
+      return { kind, record: resolvePushedReport(record, context.records.findRecord(kind, record.id)) };
     default:
       return { kind, record } as TaggedRecord;
   }

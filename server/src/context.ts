@@ -1,0 +1,12 @@
+import type { Logger } from 'pino';
+import type { Config } from './config';
+import type { Database } from './database/connection';
+import type { Mailer } from './mail/mailer';
+
+/** The resources of one server instance. */
+export interface AppContext {
+  config: Config;
+  database: Database;
+  mailer: Mailer;
+  logger: Logger;
+}
