@@ -1,0 +1,67 @@
+// Hermes has no `crypto.getRandomValues`, which uuid needs.
+import 'react-native-get-random-values';
+
+import { create as createHttpClient } from 'axios';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { resolveApiUrl } from './src/config/api-url';
+import { appStateAdapter } from './src/platform/app-state/app-state.adapter';
+import { clockAdapter } from './src/platform/clock/clock.adapter';
+import { NativeDatePicker } from './src/platform/date-picker/date-picker.adapter';
+import { downloadsAdapter } from './src/platform/downloads/downloads.adapter';
+import { filesAdapter } from './src/platform/files/files.adapter';
+import { hapticsAdapter } from './src/platform/haptics/haptics.adapter';
+import { createImagePickerAdapter } from './src/platform/image-picker/image-picker.adapter';
+import { linkingAdapter } from './src/platform/linking/linking.adapter';
+import { localizationAdapter } from './src/platform/localization/localization.adapter';
+import { locationAdapter } from './src/platform/location/location.adapter';
+import { mailComposerAdapter } from './src/platform/mail-composer/mail-composer.adapter';
+import { createMapAdapter } from './src/platform/map/map.adapter';
+import { createNetworkAdapter } from './src/platform/network/network.adapter';
+import { notificationsAdapter } from './src/platform/notifications/notifications.adapter';
+import { preferenceStorageAdapter } from './src/platform/preferences/preferences.adapter';
+import { printAdapter } from './src/platform/print/print.adapter';
+import { createQuickActionsAdapter } from './src/platform/quick-actions/quick-actions.adapter';
+import type { Services } from './src/platform/services';
+import { sharingAdapter } from './src/platform/sharing/sharing.adapter';
+import { sqliteAdapter } from './src/platform/sqlite/sqlite.adapter';
+import { systemUiAdapter } from './src/platform/system-ui/system-ui.adapter';
+import { tokenStoreAdapter } from './src/platform/token-store/token-store.adapter';
+import { createSession } from './src/session/create-session';
+
+const apiUrl = resolveApiUrl({
+  configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+  metroHostUri: Constants.expoConfig?.hostUri,
+  isDevelopment: __DEV__,
+});
+
+const services: Services = {
+  appState: appStateAdapter,
+  clock: clockAdapter,
+  DatePicker: NativeDatePicker,
+  downloads: downloadsAdapter,
+  files: filesAdapter,
+  haptics: hapticsAdapter,
+  http: createHttpClient({ baseURL: apiUrl }),
+  imagePicker: createImagePickerAdapter(),
+  linking: linkingAdapter,
+  localization: localizationAdapter,
+  location: locationAdapter,
+  mailComposer: mailComposerAdapter,
+  map: createMapAdapter(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+  network: createNetworkAdapter(),
+  notifications: notificationsAdapter,
+  preferenceStorage: preferenceStorageAdapter,
+  print: printAdapter,
+  quickActions: createQuickActionsAdapter(),
+  sharing: sharingAdapter,
+  sqlite: sqliteAdapter,
+  systemUi: systemUiAdapter,
+  tokenStore: tokenStoreAdapter,
+};
+
+const session = createSession(services);
+
+registerRootComponent(() => createElement(App, { services, session }));

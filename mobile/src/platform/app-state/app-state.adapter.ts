@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+import type { AppStateEvents } from './app-state.types';
+
+export const appStateAdapter: AppStateEvents = {
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,4 @@
+export interface AppStateEvents {
+  /** Calls `listener` each time the app returns to the foreground. Returns the function that unsubscribes. */
+  subscribeToForeground(listener: () => void): () => void;
+}
