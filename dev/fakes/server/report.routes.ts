@@ -1,0 +1,3 @@
+import type { FakeRoutes } from './fake-route';
+
+export const reportRoutes: FakeRoutes = {};
