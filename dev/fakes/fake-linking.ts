@@ -3,14 +3,18 @@ import { createLaunchEvents } from './launch-events';
 
 export interface FakeLinking extends LinkingAdapter {
   openedSettings: ('app' | 'location')[];
+  openedUrls: string[];
   openLink: (url: string) => void;
 }
 
 export function createFakeLinking(): FakeLinking {
   const links = createLaunchEvents();
   const openedSettings: FakeLinking['openedSettings'] = [];
+  const openedUrls: string[] = [];
   return {
     openedSettings,
+    openedUrls,
+    openUrl: async (url) => openedUrls.push(url),
     openLink: links.emit,
     subscribeToLinks: links.subscribe,
     async openAppSettings() {

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { LinkingAdapter } from './linking.types';
 
 export const linkingAdapter: LinkingAdapter = {
+  openUrl: (url) => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
   openLocationSettings: () =>
     Platform.OS === 'android'

@@ -1,4 +1,5 @@
 export interface LinkingAdapter {
+  openUrl: (url: string) => Promise<unknown>;
   /** Opens this app's page in the system settings. */
   openAppSettings: () => Promise<void>;
   /** Opens the page with the phone's location switch, or the nearest page that an app may open. */
