@@ -21,11 +21,14 @@ function findRepeatedPassengers(trip: Trip, otherTrips: Trip[]): string[] | null
   return latestTrip ? listPassengers(latestTrip) : null;
 }
 
-function createPassengerSuggestion(id: string, tripId: string, passengerNames: string[]): Suggestion {
+/** Offers a trip without passengers those of the latest earlier visit to one of its favourites that had any. */
+export function suggestPassengers(trip: Trip, otherTrips: Trip[], createId: () => string): Suggestion | null {
+  const passengerNames = trip.passengerCount === 0 ? findRepeatedPassengers(trip, otherTrips) : null;
+  if (!passengerNames) return null;
   return {
-    id,
+    id: createId(),
     updatedAt: UNSAVED,
-    tripId,
+    tripId: trip.id,
     kind: 'passenger',
     label: passengerNames.filter(Boolean).join(', ').slice(0, LIMITS.maxNoteLength),
     estimatedNok: null,
@@ -41,7 +44,7 @@ function createPassengerSuggestion(id: string, tripId: string, passengerNames: s
 }
 
 /**
- * Brings the trip's passenger suggestion in line with its favourites. Call it for a new trip and after each edit:
+ * Brings the trip's passenger suggestion in line with its favourites. Call it after each edit:
  * it changes nothing when the suggestion is current, and never repeats one that was answered.
  */
 export function refreshPassengerSuggestion(
@@ -49,8 +52,7 @@ export function refreshPassengerSuggestion(
   otherTrips: Trip[],
   createId: () => string,
 ): Required<Pick<ChangeSet, 'upserts' | 'deletions'>> {
-  const passengerNames = trip.passengerCount === 0 ? findRepeatedPassengers(trip, otherTrips) : null;
-  const candidate = passengerNames && createPassengerSuggestion(createId(), trip.id, passengerNames);
+  const candidate = suggestPassengers(trip, otherTrips, createId);
   const existingSuggestions = suggestions.filter(({ kind }) => kind === 'passenger');
   const staleSuggestions = existingSuggestions.filter(
     ({ status, label }) => status === 'open' && label !== candidate?.label,

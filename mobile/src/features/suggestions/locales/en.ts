@@ -1,0 +1,10 @@
+export const en = {
+  title: 'Suggestions',
+  accept: 'Accept',
+  acceptAll: 'Accept all',
+  acceptCertain: 'Accept the certain ones',
+  dismiss: 'Dismiss',
+  noFare: 'No fare',
+  denyFerry: 'I did not take a ferry',
+  uncertain: 'Uncertain: no GPS signal here',
+};

@@ -1,0 +1,12 @@
+import type { en } from './en';
+
+export const nb: typeof en = {
+  title: 'Forslag',
+  accept: 'Godta',
+  acceptAll: 'Godta alle',
+  acceptCertain: 'Godta de sikre',
+  dismiss: 'Avvis',
+  noFare: 'Var gratis',
+  denyFerry: 'Jeg tok ikke ferje',
+  uncertain: 'Usikker: uten GPS-signal her',
+};
