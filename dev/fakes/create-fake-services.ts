@@ -1,4 +1,4 @@
-import type { Services } from '../../mobile/src/platform/services';
+import type { HeadlessServices, Services } from '../../mobile/src/platform/services';
 import {
   createFakeHeadlessServices,
   type FakeHeadlessServices,
@@ -7,13 +7,14 @@ import {
 import { createFakeSystemUi, type FakeSystemUi } from './fake-system-ui';
 import { FakeDatePicker } from './FakeDatePicker';
 
-export type FakeServices = Services & FakeHeadlessServices & { systemUi: FakeSystemUi };
+type FakeScreenServices = Omit<Services, keyof HeadlessServices> & { systemUi: FakeSystemUi };
+
+export type FakeServices = FakeHeadlessServices & FakeScreenServices;
+
+export function createFakeScreenServices(): FakeScreenServices {
+  return { DatePicker: FakeDatePicker, map: { TileMap: null }, systemUi: createFakeSystemUi() };
+}
 
 export function createFakeServices(options: FakeServiceOptions): FakeServices {
-  return {
-    ...createFakeHeadlessServices(options),
-    DatePicker: FakeDatePicker,
-    map: { TileMap: null },
-    systemUi: createFakeSystemUi(),
-  };
+  return { ...createFakeHeadlessServices(options), ...createFakeScreenServices() };
 }
