@@ -10,8 +10,11 @@ import { openDatabase } from './database/connection';
 import { getErrorCode } from './database/database-errors';
 import { migrateDatabase } from './database/setup';
 import { deleteExpiredRows } from './expired-rows';
+import { logMissingImports } from './imports/missing-imports';
 import { createLogger } from './logger';
 import { createMailer } from './mail/mailer';
+import { findChromiumPath } from './modules/reports/chromium-path';
+import { createPdfPrinter, launchChromium } from './modules/reports/pdf-printer';
 import { SetupError } from './setup-error';
 
 export interface RunningServer {
@@ -26,6 +29,17 @@ const IDLE_CONNECTION_POLL_MS = 50;
 
 /** Above the 60 s for which load balancers commonly keep a connection, so that they close it first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+function createContext(config: Config, logger: Logger): AppContext {
+  const chromiumPath = findChromiumPath(config.CHROMIUM_PATH);
+  return {
+    config,
+    logger,
+    database: openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE),
+    mailer: createMailer(config),
+    pdfPrinter: createPdfPrinter(() => launchChromium(chromiumPath)),
+  };
+}
 
 async function startListening(httpServer: Server, { HOST, PORT }: Config): Promise<number> {
   try {
@@ -53,8 +67,9 @@ export async function startServer(
   logger: Logger = createLogger(config.LOG_LEVEL),
 ): Promise<RunningServer> {
   await migrateDatabase(config.DATABASE_URL);
-  const database = openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
-  const context: AppContext = { config, database, logger, mailer: createMailer(config) };
+  const context = createContext(config, logger);
+  const { database, pdfPrinter } = context;
+  await logMissingImports(context);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
   const port = await startListening(httpServer, config);
 
@@ -68,6 +83,7 @@ export async function startServer(
     async close() {
       clearInterval(cleanupTimer);
       await drainConnections(httpServer);
+      await pdfPrinter.close();
       await database.$client.end();
     },
   };

@@ -11,8 +11,8 @@ export const geoRoutes: FakeRoutes = {
     const words = String(query.q)
       .toLowerCase()
       .split(/[\s,]+/);
-    const places = state.places.filter(({ address }) => words.every((word) => address.toLowerCase().includes(word)));
-    return createJsonResponse({ places });
+    const results = state.places.filter(({ address }) => words.every((word) => address.toLowerCase().includes(word)));
+    return createJsonResponse({ results });
   },
 
   'GET /tollpoints'({ state, getHeader, requireAccount }) {

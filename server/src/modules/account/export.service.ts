@@ -2,12 +2,15 @@ import type { Readable } from 'node:stream';
 import { toOsloDate } from '@veilogg/domain/format';
 import { RECORD_KINDS, type RecordKind } from '@veilogg/domain/records';
 import { asc, gt } from 'drizzle-orm';
+import type { AppContext } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Account } from '../auth/auth.schemas';
 import { findReceipt, findTrack, listReceiptKeys, listTripsWithTrack } from '../files/file.queries';
 import { listRates } from '../rates/rate.queries';
 import { RECORD_TABLES } from '../records/record-tables';
-import { listRecords } from '../records/record.queries';
+import { getRecord, listRecords } from '../records/record.queries';
+import { getReportFiles } from '../reports/report-file.service';
+import { listReportHeaders } from '../reports/report.queries';
 import { formatGpx } from './gpx';
 import { createZipStream, type ZipEntry } from './zip-stream';
 
@@ -69,16 +72,34 @@ async function listReceiptEntries(database: Database, userId: string): Promise<Z
   }));
 }
 
+async function listReportEntries(context: AppContext, userId: string): Promise<ZipEntry[]> {
+  const headers = await listReportHeaders(context.database, userId);
+  return headers
+    .filter((header) => header.status === 'sent')
+    .flatMap(({ id, reference }) =>
+      (['pdf', 'csv'] as const).map((format) => ({
+        path: `reports/${reference}_${id}.${format}`,
+        async *readContent() {
+          const report = await getRecord(context.database, userId, 'report', id);
+          const files = await getReportFiles(context, userId, report);
+          yield files[format];
+        },
+      })),
+    );
+}
+
 /**
  * Streams a zip of everything that the account holds. It uses no transaction, so that a slow download holds no
  * connection; a file that is deleted during the download has an empty entry.
  */
-export async function exportAccount(database: Database, account: Account): Promise<Readable> {
+export async function exportAccount(context: AppContext, account: Account): Promise<Readable> {
+  const { database } = context;
   return createZipStream([
     createJsonEntry('account.json', account),
     createJsonEntry('rates.json', await listRates(database)),
     ...listRecordEntries(database, account.id),
     ...(await listTrackEntries(database, account.id)),
     ...(await listReceiptEntries(database, account.id)),
+    ...(await listReportEntries(context, account.id)),
   ]);
 }

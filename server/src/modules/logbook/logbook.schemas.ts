@@ -15,9 +15,6 @@ import {
 
 const MAX_PERIOD_DAY_COUNT = 800;
 
-/** Counting stops here, so that a long history does not slow a month down. */
-export const MAX_OLDER_TRIP_COUNT = 1000;
-
 export const periodQuerySchema = z
   .object({ from: dateSchema, to: dateSchema })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Expected a date on or after from' })
@@ -31,7 +28,6 @@ export const logbookSchema = z
     trips: z.array(tripSchema),
     expenses: z.array(expenseSchema),
     suggestions: z.array(suggestionSchema),
-    olderUnclaimedTripCount: z.int().min(0).max(MAX_OLDER_TRIP_COUNT),
   })
   .meta({ id: 'Logbook' });
 

@@ -72,9 +72,6 @@ export const trips = pgTable(
     index('trips_unclaimed_index')
       .on(table.userId, table.startedAt)
       .where(sql`report_id is null and type = 'work'`),
-    index('trips_favourite_index')
-      .on(table.userId, table.favouriteId, table.startedAt)
-      .where(sql`favourite_id is not null`),
   ],
 );
 
@@ -105,7 +102,6 @@ export const expenses = pgTable(
     ...defineSyncedKeys('expenses', table),
     defineTripForeignKey('expenses_trip_fk', table),
     index('expenses_trip_index').on(table.userId, table.tripId),
-    index('expenses_toll_point_index').on(table.userId, table.tollPointId, table.passedAt),
   ],
 );
 
