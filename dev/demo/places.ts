@@ -6,6 +6,8 @@ export interface DemoPlace extends Position {
   houseNumber: number;
   postcode: string;
   town: string;
+  /** The real number, so that an import of that municipality replaces the sample. */
+  municipalityNumber: string;
 }
 
 export const DEMO_OFFICE: DemoPlace = {
@@ -13,6 +15,7 @@ export const DEMO_OFFICE: DemoPlace = {
   houseNumber: 1,
   postcode: '0155',
   town: 'Oslo',
+  municipalityNumber: '0301',
   lat: 59.913,
   lng: 10.748,
 };
