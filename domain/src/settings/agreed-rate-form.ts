@@ -61,7 +61,3 @@ export function saveAgreedRate(agreedRate: AgreedRate, storedRates: AgreedRate[]
     deletions: replacedRates.map(({ id }) => ({ kind: 'agreedRate', id })),
   };
 }
-
-export function sortRatesLatestFirst<Row extends { validFrom: CalendarDate }>(rows: Row[]): Row[] {
-  return [...rows].sort((a, b) => (a.validFrom < b.validFrom ? 1 : -1));
-}

@@ -9,7 +9,7 @@ import {
   tagRecords,
   type Vehicle,
 } from '../records';
-import type { ValidationIssue } from '../validation';
+import { collectIssues, type ValidationIssue } from '../validation';
 import {
   type AgreedRateFormValues,
   applyAgreedRateForm,
@@ -89,6 +89,7 @@ export function applyOnboardingForm(
   ];
   const issues = [
     ...prefixIssues('profile', profile.issues),
+    ...collectIssues({ 'profile.postalAddress': profile.record.postalAddress === '' ? { code: 'required' } : null }),
     ...prefixIssues('vehicle', vehicle.issues),
     ...prefixIssues('recipient', hasRecipient ? recipient.issues : []),
     ...prefixIssues('agreedRate', values.hasAgreedRate ? agreedRate.issues : []),

@@ -15,7 +15,8 @@ export function toProfileFormValues({ id, updatedAt, ...values }: Profile): Prof
 
 /** Joins the lines of a pasted or autofilled address with commas. */
 function normalisePostalAddress(text: string): string {
-  return normaliseLine(normaliseText(text).replace(/,? ?\n\s*/g, ', '));
+  const lines = normaliseText(text).split('\n').map(normaliseLine).filter(Boolean);
+  return lines.map((line) => line.replace(/,$/, '')).join(', ');
 }
 
 export function applyProfileForm(profile: Profile, values: ProfileFormValues): FormResult<Profile> {
