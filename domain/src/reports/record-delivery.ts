@@ -1,5 +1,5 @@
 import { priceTrip } from '../allowance';
-import type { Instant, Report, Trip } from '../records';
+import { type Instant, type Report, type TaggedRecord, tagRecords, type Trip } from '../records';
 import { computeLineChanges } from './line-changes';
 import { buildReportLines } from './report-lines';
 import { listClaimedWorkTrips, listDeliveredCorrections } from './report-preview';
@@ -58,4 +58,11 @@ export function recordDelivery(report: Report, source: ReportSource, sentAt: Ins
   const original = source.reports.find(({ id }) => id === report.originalReportId);
   if (report.kind === 'correction' && original) return recordCorrection(sentReport, original, source);
   return { sentReport, correctedClaim: null, trips: [] };
+}
+
+export function tagDeliveryWrites({ sentReport, correctedClaim, trips }: DeliveryWrites): TaggedRecord[] {
+  return [
+    ...tagRecords('trip', trips),
+    ...tagRecords('report', correctedClaim ? [correctedClaim, sentReport] : [sentReport]),
+  ];
 }

@@ -12,7 +12,7 @@ export type SendErrorCode =
   | 'receipt_not_uploaded'
   | 'report_too_large'
   | 'send_in_progress'
-  | 'mail_limit_reached'
+  | 'rate_limited'
   | 'mail_failed'
   | 'recipient_rejected'
   | 'delivery_uncertain'
@@ -63,7 +63,7 @@ const SEND_ERROR_MESSAGES: Record<Language, Record<SendErrorCode, string>> = {
       'A receipt is not uploaded yet. Open Veilogg on the phone that took the photo, then try again.',
     report_too_large: `The files are larger than the ${MAX_MAIL_ATTACHMENT_MB} MB that an e-mail can hold. Share the PDF another way, or report a shorter period.`,
     send_in_progress: 'A report is being sent right now. Wait a moment, then try again.',
-    mail_limit_reached:
+    rate_limited:
       'You have reached the daily limit for report e-mails. Try again tomorrow, or send the files yourself.',
     mail_failed: 'The mail server did not take the e-mail. Nothing was sent. Try again later.',
     recipient_rejected: "The mail server refused the recipient's address. Nothing was sent. Check the address.",
@@ -78,8 +78,7 @@ const SEND_ERROR_MESSAGES: Record<Language, Record<SendErrorCode, string>> = {
       'En kvittering er ikke lastet opp ennå. Åpne Veilogg på telefonen som tok bildet, og prøv igjen.',
     report_too_large: `Filene er større enn de ${MAX_MAIL_ATTACHMENT_MB} MB en e-post har plass til. Del PDF-en på en annen måte, eller velg en kortere periode.`,
     send_in_progress: 'En rapport sendes akkurat nå. Vent litt, og prøv igjen.',
-    mail_limit_reached:
-      'Du har nådd dagens grense for rapporter på e-post. Prøv igjen i morgen, eller send filene selv.',
+    rate_limited: 'Du har nådd dagens grense for rapporter på e-post. Prøv igjen i morgen, eller send filene selv.',
     mail_failed: 'E-postserveren tok ikke imot e-posten. Ingenting er sendt. Prøv igjen senere.',
     recipient_rejected: 'E-postserveren avviste mottakerens adresse. Ingenting er sendt. Kontroller adressen.',
     delivery_uncertain:
@@ -99,7 +98,7 @@ export function describeReportIssue(issue: ReportIssue, language: Language): str
     .replace('{expense}', 'expenseKind' in issue ? REPORT_TEXTS[language].payrollKinds[issue.expenseKind] : '');
 }
 
-/** True for the `code` of a problem that only the report routes answer. */
+/** True for a problem `code` that `describeSendError` explains. */
 export function isSendErrorCode(code: string): code is SendErrorCode {
   return Object.hasOwn(SEND_ERROR_MESSAGES.en, code);
 }

@@ -6,23 +6,18 @@ import {
   REPORT_STATUSES,
   REPORT_TERM_KINDS,
 } from '@veilogg/domain/records';
-import { checkText, LIMITS } from '@veilogg/domain/validation';
+import { LIMITS } from '@veilogg/domain/validation';
 import { z } from 'zod';
+import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../http/field.schemas';
+import { perKmNokSchema } from '../rates/rate.schemas';
+import { receiptUriSchema } from '../records/record.schemas';
 
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .refine((text) => checkText(text, maxLength) === null, `Expected at most ${maxLength} storable characters.`);
-}
-
-const instantSchema = z.iso.datetime({ precision: 3 });
 const nameSchema = createTextSchema(LIMITS.maxNameLength);
 const emailSchema = createTextSchema(LIMITS.maxEmailLength);
 const addressSchema = createTextSchema(LIMITS.maxAddressLength);
 const purposeSchema = createTextSchema(LIMITS.maxPurposeLength);
 const noteSchema = createTextSchema(LIMITS.maxNoteLength);
 const distanceSchema = z.number().min(0).max(LIMITS.maxGpsDistanceKm);
-const rateSchema = z.number().min(0).max(LIMITS.maxRateNok);
 const referenceSchema = z.string().regex(/^[\dA-Z-]{1,30}$/);
 
 const MAX_TERM_KM = LIMITS.maxGpsDistanceKm * LIMITS.maxPassengerCount;
@@ -37,30 +32,30 @@ const visitSchema = z.strictObject({
 const termSchema = z.strictObject({
   kind: z.enum(REPORT_TERM_KINDS),
   distanceKm: z.number().min(0).max(MAX_TERM_KM),
-  perKmNok: rateSchema,
-  taxFreePerKmNok: rateSchema,
+  perKmNok: perKmNokSchema,
+  taxFreePerKmNok: perKmNokSchema,
 });
 
 const expenseSchema = z.strictObject({
-  expenseId: z.uuid(),
+  expenseId: idSchema,
   kind: z.enum(EXPENSE_KINDS),
-  date: z.iso.date(),
+  date: dateSchema,
   passedAt: instantSchema.nullable(),
   note: noteSchema,
   amountNok: z.number().min(0).max(LIMITS.maxAmountNok),
-  receiptUri: nameSchema.nullable(),
+  receiptUri: receiptUriSchema.nullable(),
 });
 
 const lineSchema = z
   .strictObject({
-    tripId: z.uuid(),
+    tripId: idSchema,
     startedAt: instantSchema,
     endedAt: instantSchema,
-    vehicleId: z.uuid().nullable(),
+    vehicleId: idSchema.nullable(),
     vehicleRegNo: createTextSchema(LIMITS.maxRegNoLength),
     startAddress: addressSchema,
     endAddress: addressSchema,
-    favouriteId: z.uuid().nullable(),
+    favouriteId: idSchema.nullable(),
     favouriteName: nameSchema,
     visits: z.array(visitSchema).max(LIMITS.maxVisitCount),
     purpose: purposeSchema,
@@ -96,23 +91,23 @@ const snapshotSchema = z
     signedAt: instantSchema,
     lines: z.array(lineSchema),
     previousLines: z.array(lineSchema),
-    privateLines: z.array(z.strictObject({ tripId: z.uuid(), date: z.iso.date(), distanceKm: distanceSchema })),
+    privateLines: z.array(z.strictObject({ tripId: idSchema, date: dateSchema, distanceKm: distanceSchema })),
   })
   .meta({ id: 'ReportSnapshot' });
 
 export const reportHeaderSchema = z
   .strictObject({
-    id: z.uuid(),
+    id: idSchema,
     updatedAt: instantSchema,
     kind: z.enum(REPORT_KINDS),
-    originalReportId: z.uuid().nullable(),
-    recipientId: z.uuid(),
-    periodFrom: z.iso.date(),
-    periodTo: z.iso.date(),
+    originalReportId: idSchema.nullable(),
+    recipientId: idSchema,
+    periodFrom: dateSchema,
+    periodTo: dateSchema,
     isDiscarded: z.boolean(),
     reference: referenceSchema,
     recipientName: nameSchema,
-    tripIds: z.array(z.uuid()),
+    tripIds: z.array(idSchema),
     totalKm: z.number(),
     totalNok: z.number(),
     expensesNok: z.number(),
