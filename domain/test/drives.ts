@@ -12,7 +12,6 @@ export interface DriveOptions {
   bearingDeg?: number;
   intervalS?: number;
   accuracyM?: number | null;
-  hasSpeed?: boolean;
 }
 
 export function movePosition(origin: Position, distanceM: number, bearingDeg = 0): Position {
@@ -38,7 +37,7 @@ export class Drive {
     this.startMs = options.startMs ?? DRIVE_START_MS;
     this.nowMs = this.startMs;
     this.bearingDeg = options.bearingDeg ?? 0;
-    this.recordFix(0);
+    this.recordFix();
   }
 
   turn(angleDeg: number): this {
@@ -67,7 +66,7 @@ export class Drive {
   loseSignal(durationMinutes: number, distanceM = 0): this {
     this.position = movePosition(this.position, distanceM, this.bearingDeg);
     this.nowMs += Math.round(durationMinutes * 60_000);
-    this.recordFix(distanceM / (durationMinutes * 60));
+    this.recordFix();
     return this;
   }
 
@@ -77,14 +76,14 @@ export class Drive {
     for (let step = 1; step <= stepCount; step++) {
       this.position = interpolatePosition(origin, target, step / stepCount);
       this.nowMs = originMs + Math.round((durationMs * step) / stepCount);
-      this.recordFix((getDistanceM(origin, target) / durationMs) * 1000);
+      this.recordFix();
     }
     return this;
   }
 
-  private recordFix(speedMps: number): void {
-    const { accuracyM = 5, hasSpeed = false } = this.options;
+  private recordFix(): void {
+    const { accuracyM = 5 } = this.options;
     const { lat, lng } = this.position;
-    this.fixes.push({ lat, lng, timestampMs: this.nowMs, accuracyM, speedMps: hasSpeed ? speedMps : null });
+    this.fixes.push({ lat, lng, timestampMs: this.nowMs, accuracyM });
   }
 }

@@ -9,7 +9,7 @@ export interface Offset {
   northM: number;
 }
 
-function toRadians(angleDeg: number): number {
+export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }
 

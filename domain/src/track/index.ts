@@ -1,4 +1,7 @@
-export * from './fix';
+export * from './build-tracks';
+export { type Fix, isUsableFix } from './fix';
 export * from './geometry';
+export * from './progress';
 export * from './route-projection';
+export { MIN_PAUSE_MS } from './standstills';
 export * from './track-length';

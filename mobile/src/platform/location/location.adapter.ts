@@ -17,19 +17,13 @@ function isValidLocation({ coords }: Location.LocationObject): boolean {
   return (coords.accuracy ?? 0) >= 0;
 }
 
-/** An unknown value is negative on iOS and 0 on Android. */
-function toKnownValue(value: number | null): number | null {
-  const isUnknown = value === null || value < 0 || (value === 0 && Platform.OS === 'android');
-  return isUnknown ? null : value;
-}
-
 function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
     timestampMs: Math.round(timestamp),
-    accuracyM: toKnownValue(coords.accuracy),
-    speedMps: toKnownValue(coords.speed),
+    // Android reports an unknown accuracy as 0.
+    accuracyM: coords.accuracy === 0 ? null : coords.accuracy,
   };
 }
 

@@ -1,0 +1,116 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../format';
+import type { TrackPoint } from '../records';
+import { buildTracks } from './build-tracks';
+import { type Fix, sliceByTime } from './fix';
+import { getDistanceM } from './geometry';
+import { getDurationMs, getSpan, isSlow } from './motion';
+import { getTrackLengthM, listSegments } from './track-length';
+
+const MAX_PAUSE_MS = 12 * HOUR_MS;
+/** Later fixes can still change a point that is this recent. */
+const UNSETTLED_MS = 2 * MINUTE_MS;
+/** Slow movement may yet turn out to be a walk, so it stays unsettled for longer. */
+const UNSETTLED_SLOW_MS = 45 * MINUTE_MS;
+const MIN_UPDATE_DISTANCE_M = 20;
+const MAX_UPDATE_INTERVAL_MS = 20 * SECOND_MS;
+
+/** What is known of a recording before `seed`, so that those fixes need not be read again. */
+interface Checkpoint {
+  distanceM: number;
+  /** Stands in for the fixes up to and including `untilMs`. */
+  seed: Fix;
+  untilMs: number;
+}
+
+/** The state of a running recording. Stop does not use it: it builds the tracks from all fixes. */
+export interface Progress {
+  distanceM: number;
+  lastFix: Fix | null;
+  lastMovedAtMs: number;
+  /** The arrival time of a pause that still lasts. */
+  pausedAtMs: number | null;
+  checkpoint: Checkpoint | null;
+}
+
+export interface ProgressUpdate {
+  progress: Progress;
+  /** Replaces the points after the previous checkpoint. */
+  points: TrackPoint[];
+}
+
+export function createProgress(startedAtMs: number): Progress {
+  return { distanceM: 0, lastFix: null, lastMovedAtMs: startedAtMs, pausedAtMs: null, checkpoint: null };
+}
+
+/** False when `fix` cannot visibly change the progress, which saves battery while the car stands. */
+export function isProgressOutdated({ lastFix }: Progress, fix: Fix): boolean {
+  if (!lastFix) return true;
+  return (
+    getDistanceM(lastFix, fix) > MIN_UPDATE_DISTANCE_M ||
+    getDurationMs({ from: lastFix, to: fix }) >= MAX_UPDATE_INTERVAL_MS
+  );
+}
+
+/** True after 12 hours without movement. */
+export function isRecordingExpired({ lastMovedAtMs }: Progress, nowMs: number): boolean {
+  return nowMs - lastMovedAtMs >= MAX_PAUSE_MS;
+}
+
+/** Returns the last point that later fixes will not change. */
+function findSettledPoint(points: TrackPoint[], lastFix: Fix): TrackPoint | undefined {
+  const lastDrivenMs =
+    listSegments(points)
+      .filter((segment) => !isSlow(segment))
+      .at(-1)?.from.timestampMs ?? -Infinity;
+  const settledUntilMs = Math.max(lastDrivenMs - UNSETTLED_MS, lastFix.timestampMs - UNSETTLED_SLOW_MS);
+  return sliceByTime(points, -Infinity, settledUntilMs).at(-1);
+}
+
+function findCheckpoint(points: TrackPoint[], progress: Progress, lastFix: Fix): Checkpoint | null {
+  const { distanceM, pausedAtMs, checkpoint } = progress;
+  const previousMs = checkpoint?.untilMs ?? -Infinity;
+  if (pausedAtMs !== null) {
+    // Silence that ends on the same spot is a standstill, so a seed dated at the arrival continues the pause.
+    const seed = { ...lastFix, timestampMs: pausedAtMs };
+    return lastFix.timestampMs - previousMs > UNSETTLED_MS
+      ? { distanceM, seed, untilMs: lastFix.timestampMs }
+      : checkpoint;
+  }
+  const seed = findSettledPoint(points, lastFix);
+  if (!seed || seed.timestampMs <= previousMs) return checkpoint;
+  const unsettledM = getTrackLengthM(sliceByTime(points, seed.timestampMs, Infinity));
+  return { distanceM: distanceM - unsettledM, seed, untilMs: seed.timestampMs };
+}
+
+/**
+ * Applies `buildTracks` to `fixes`, which are all usable fixes after `previous.checkpoint`, and moves the checkpoint
+ * on. The cost is therefore the same in the tenth hour of a trip as in the first.
+ */
+export function advanceProgress(previous: Progress, fixes: Fix[], startedAtMs: number): ProgressUpdate {
+  const { checkpoint } = previous;
+  const options = { startedAtMs, stoppedAtMs: startedAtMs, hasAutoPause: true };
+  const tracks = buildTracks(checkpoint ? [checkpoint.seed, ...fixes] : fixes, options);
+  const { points, finalPause } = getSpan(tracks).to;
+  const lastFix = finalPause?.to ?? points.at(-1);
+  if (!lastFix) return { progress: previous, points: [] };
+
+  const pausedAtMs = finalPause?.from.timestampMs ?? null;
+  const lastMove = listSegments(points)
+    .filter(({ from, to }) => getDistanceM(from, to) > 0)
+    .at(-1);
+  const progress: Progress = {
+    distanceM: tracks.reduce((totalM, track) => totalM + getTrackLengthM(track.points), checkpoint?.distanceM ?? 0),
+    lastFix: fixes.at(-1) ?? lastFix,
+    lastMovedAtMs: pausedAtMs ?? lastMove?.to.timestampMs ?? previous.lastMovedAtMs,
+    pausedAtMs,
+    checkpoint,
+  };
+  return {
+    progress: { ...progress, checkpoint: findCheckpoint(points, progress, lastFix) },
+    points: sliceByTime(
+      tracks.flatMap((track) => track.points),
+      (checkpoint?.untilMs ?? -Infinity) + 1,
+      Infinity,
+    ),
+  };
+}
