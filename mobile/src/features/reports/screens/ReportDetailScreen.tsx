@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { findSendRefusal, getTotalLabel, isCorrection } from '@veilogg/domain/reports';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, QueryScreen, Screen } from '../../../components/ui';
+import { useLanguage } from '../../../i18n/use-format';
+import type { ScreenProps } from '../../../navigation/navigation.types';
+import { LineSection, PrivateLineSection } from '../components/LineSections';
+import { PayrollSection } from '../components/PayrollSection';
+import { CopyButton, RegenerateButton, UnsentReportActions } from '../components/ReportActions';
+import { ReportBanner } from '../components/ReportBanner';
+import { FileSection, ReportFacts } from '../components/ReportFacts';
+import { ReportStateBadge } from '../components/ReportStateBadge';
+import { SendButton } from '../components/SendButton';
+import { TotalsCard } from '../components/TotalsCard';
+import { type DeliveryMethod, useDeliverReport } from '../hooks/use-deliver-report';
+import { useReportDetail } from '../hooks/use-report-queries';
+import type { ReportDetail } from '../services/report.queries';
+
+function ReportDetailView({ detail }: { detail: ReportDetail }): ReactElement {
+  const { t } = useTranslation('reports');
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const delivery = useDeliverReport(detail);
+  const { report, state, source } = detail;
+  const { snapshot } = report;
+  const isDelivered = report.status === 'sent' || state === 'queued';
+  const refusal = useMemo(() => (isDelivered ? null : findSendRefusal(report, source)), [isDelivered, report, source]);
+
+  /** Android throws when a second share sheet opens over the first. */
+  function deliverReport(method: DeliveryMethod): void {
+    if (!delivery.isPending) delivery.mutate(method);
+  }
+
+  function renderMainAction(): ReactElement | null {
+    if (state === 'changed') {
+      return (
+        <Button
+          icon="git-compare-outline"
+          label={t('correction.open')}
+          onPress={() => navigation.navigate('ReportCorrection', { reportId: report.id })}
+        />
+      );
+    }
+    if (isDelivered) return null;
+    if (!refusal) return <SendButton report={report} isSending={delivery.isPending} onSend={deliverReport} />;
+    // An uncertain report holds its trips until it is marked as sent or discarded.
+    return state === 'uncertain' ? null : <RegenerateButton report={report} />;
+  }
+
+  return (
+    <Screen title={t(`kinds.${report.kind}`)} footer={renderMainAction()}>
+      <ReportBanner state={state} refusal={refusal} error={delivery.error} />
+      <TotalsCard
+        label={getTotalLabel(report, language)}
+        changes={snapshot}
+        badge={<ReportStateBadge state={state} />}
+      />
+      <ReportFacts report={report} />
+      {!refusal && <FileSection onShare={deliverReport} />}
+      {report.status === 'sent' && report.kind !== 'copy' && <CopyButton detail={detail} />}
+      {!isDelivered && <UnsentReportActions report={report} onMarkAsSent={() => deliverReport('alreadySent')} />}
+      <PayrollSection changes={snapshot} />
+      <LineSection changes={snapshot} isCorrection={isCorrection(snapshot)} />
+      <PrivateLineSection lines={snapshot.privateLines} />
+    </Screen>
+  );
+}
+
+export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>): ReactElement {
+  const { t } = useTranslation('reports');
+  const query = useReportDetail(route.params.reportId);
+  return (
+    <QueryScreen title={t('kinds.claim')} query={query}>
+      {(detail) => <ReportDetailView detail={detail} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,128 @@
+import { addMonths, getMonthPeriod, getPeriodBounds, toOsloDate } from '@veilogg/domain/format';
+import type { CalendarMonth, Period, Report, ReportHeader } from '@veilogg/domain/records';
+import {
+  getOriginalId,
+  getReportPeriod,
+  getReportState,
+  isReportPending,
+  type OlderTrips,
+  type ReportSource,
+  type ReportState,
+} from '@veilogg/domain/reports';
+import { and, count, desc, eq, gte, isNull, lt, min, or, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../../../database/database';
+import { findRecord, getRateTables, listRecords, listTripAggregates } from '../../../database/record.queries';
+import { reports, trips } from '../../../database/record.tables';
+import { isInList } from '../../../database/sql-lists';
+import type { UserIdentity } from '../../../preferences/preferences';
+import { queuedDeliveries } from '../report.tables';
+
+export interface ReportListItem {
+  header: ReportHeader;
+  state: ReportState;
+}
+
+export interface ReportDetail {
+  report: Report;
+  state: ReportState;
+  source: ReportSource;
+}
+
+const isUnclaimedWorkTrip = and(isNull(trips.reportId), eq(trips.type, 'work'));
+
+function matchPeriod(period: Period): SQL | undefined {
+  const { start, end } = getPeriodBounds(period);
+  return and(gte(trips.startedAt, start), lt(trips.startedAt, end));
+}
+
+export async function listQueuedReportIds(database: Database): Promise<string[]> {
+  const rows = await database.select().from(queuedDeliveries);
+  return rows.map((row) => row.reportId);
+}
+
+/** Returns the latest generated report first. */
+export async function listReportHeaders(database: Database): Promise<ReportHeader[]> {
+  const rows = await database
+    .select({ header: reports.header })
+    .from(reports)
+    .orderBy(desc(sql`json_extract(${reports.header}, '$.updatedAt')`));
+  return rows.map((row) => row.header);
+}
+
+export async function listReportItems(database: Database): Promise<ReportListItem[]> {
+  const queuedReportIds = await listQueuedReportIds(database);
+  const headers = await listReportHeaders(database);
+  return headers
+    .map((header) => ({ header, state: getReportState(header, queuedReportIds) }))
+    .filter(({ state }) => state !== 'discarded');
+}
+
+/** Returns the previous month while it has unclaimed work trips, else `currentMonth`. */
+export async function findMonthToReport(database: Database, currentMonth: CalendarMonth): Promise<CalendarMonth> {
+  const previousMonth = addMonths(currentMonth, -1);
+  const tripCount = await database.$count(trips, and(isUnclaimedWorkTrip, matchPeriod(getMonthPeriod(previousMonth))));
+  return tripCount > 0 ? previousMonth : currentMonth;
+}
+
+async function findOlderTrips(database: Database, period: Period): Promise<OlderTrips | null> {
+  const [row] = await database
+    .select({ tripCount: count(), firstStart: min(trips.startedAt) })
+    .from(trips)
+    .where(and(isUnclaimedWorkTrip, lt(trips.startedAt, getPeriodBounds(period).start)));
+  return row?.firstStart ? { count: row.tripCount, earliestDate: toOsloDate(row.firstStart) } : null;
+}
+
+interface SourceFilter {
+  tripCondition: SQL | undefined;
+  isRelatedReport?: (header: ReportHeader) => boolean;
+}
+
+async function readSource(
+  database: Database,
+  { userId, email }: UserIdentity,
+  { tripCondition, isRelatedReport }: SourceFilter,
+): Promise<ReportSource> {
+  const aggregates = await listTripAggregates(database, tripCondition);
+  const queuedReportIds = await listQueuedReportIds(database);
+  const reportIds = (await listReportHeaders(database))
+    .filter((header) => isReportPending(header, queuedReportIds) || isRelatedReport?.(header))
+    .map((header) => header.id);
+  return {
+    email,
+    profile: await findRecord(database, 'profile', userId),
+    vehicles: await listRecords(database, 'vehicle'),
+    recipients: await listRecords(database, 'recipient'),
+    favourites: await listRecords(database, 'favourite'),
+    rateTables: await getRateTables(database),
+    trips: aggregates.map((aggregate) => aggregate.trip),
+    expenses: aggregates.flatMap((aggregate) => aggregate.expenses),
+    suggestions: aggregates.flatMap((aggregate) => aggregate.suggestions),
+    reports: await listRecords(database, 'report', isInList(reports.id, reportIds)),
+    queuedReportIds,
+    olderTrips: null,
+  };
+}
+
+export async function readPeriodSource(database: Database, user: UserIdentity, period: Period): Promise<ReportSource> {
+  const source = await readSource(database, user, { tripCondition: matchPeriod(period) });
+  return { ...source, olderTrips: await findOlderTrips(database, period) };
+}
+
+export async function findReportDetail(
+  database: Database,
+  user: UserIdentity,
+  reportId: string,
+): Promise<ReportDetail | null> {
+  const report = await findRecord(database, 'report', reportId);
+  if (!report) return null;
+  const originalId = getOriginalId(report);
+  const source = await readSource(database, user, {
+    tripCondition: or(
+      matchPeriod(getReportPeriod(report)),
+      isInList(trips.id, report.tripIds),
+      eq(trips.reportId, originalId),
+    ),
+    isRelatedReport: (header) => header.id === originalId || header.originalReportId === originalId,
+  });
+  return { report, state: getReportState(report, source.queuedReportIds), source };
+}
