@@ -1,10 +1,15 @@
 import type { CalendarDate, CalendarMonth, Language, Period } from '../records';
-import { getMonthPeriod } from './calendar';
+import { getMonthPeriod, getWeekdayIndex } from './calendar';
 
 // Hermes takes month names from the operating system, so they are listed here to be equal on every device.
 const MONTH_NAMES: Record<Language, string[]> = {
   nb: 'januar februar mars april mai juni juli august september oktober november desember'.split(' '),
   en: 'January February March April May June July August September October November December'.split(' '),
+};
+
+const WEEKDAY_NAMES: Record<Language, string[]> = {
+  nb: 'søndag mandag tirsdag onsdag torsdag fredag lørdag'.split(' '),
+  en: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' '),
 };
 
 export function getMonthName(dateOrMonth: CalendarDate | CalendarMonth, language: Language): string {
@@ -20,6 +25,11 @@ export function formatDate(date: CalendarDate): string {
 export function formatDayAndMonth(date: CalendarDate, language: Language): string {
   const day = Number(date.slice(8));
   return `${day}${language === 'nb' ? '.' : ''} ${getMonthName(date, language)}`;
+}
+
+/** Returns "mandag 4. mai" or "Monday 4 May". */
+export function formatWeekdayAndDate(date: CalendarDate, language: Language): string {
+  return `${WEEKDAY_NAMES[language][getWeekdayIndex(date)]} ${formatDayAndMonth(date, language)}`;
 }
 
 /** Returns "mai 2026" or "May 2026". */

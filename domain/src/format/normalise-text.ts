@@ -17,6 +17,11 @@ export function normaliseEmail(text: string): string {
   return text.trim().toLowerCase();
 }
 
+/** `123 456` and `123-456` become `123456`. */
+export function normaliseSignInCode(text: string): string {
+  return text.replace(/[\s.-]/g, '');
+}
+
 /** `ab 12345` and `AB-12345` become `AB12345`; a personalised plate keeps its spaces. */
 export function normaliseRegNo(text: string): string {
   const regNo = normaliseLine(text).toUpperCase();

@@ -138,6 +138,12 @@ describe('applyTripForm: a trip that changed while the form was open', () => {
     });
   });
 
+  it('keeps both a typed passenger and one from an accepted suggestion', () => {
+    const latestTrip = { ...draft, passengerCount: 1, passengerNames: ['Passasjer To'] };
+    const { trip } = submitTripForm(draft, { passengerNames: ['Passasjer En'] }, { latestTrip });
+    expect(trip).toMatchObject({ passengerCount: 2, passengerNames: ['Passasjer En', 'Passasjer To'] });
+  });
+
   it('renames one visit and keeps the late address of another', () => {
     const { trip: latestTrip } = buildRecordedTrip([
       { driveKm: 1 },

@@ -8,13 +8,12 @@ import {
   type FormSubmission,
   getMeasuredKm,
   LIMITS,
-  rebaseFormValues,
   validateTrip,
   type ValidationIssue,
 } from '../validation';
 import { clearUnusedOverrideReason } from './trip-distance';
 import { checkTimeValues, readTripTimes } from './trip-form-times';
-import { applyVisitEdits, toTripFormValues, type TripFormValues } from './trip-form-values';
+import { applyVisitEdits, rebaseTripFormValues, toTripFormValues, type TripFormValues } from './trip-form-values';
 import { getEndPlace, getStartPlace, toEndFields, toStartFields, type TripPlace } from './trip-places';
 import { completeTrip } from './trip-state';
 
@@ -115,7 +114,7 @@ export function applyTripForm(
 ): TripFormResult {
   // `parseKm` reads both decimal separators, so the language has no effect here.
   const storedValues = toTripFormValues(storedTrip, 'en');
-  const values = rebaseFormValues(form, storedValues);
+  const values = rebaseTripFormValues(form, storedValues);
   const editedTrip = readValues(values, storedTrip);
   const trip = completeTrip(editedTrip, rateTables);
 

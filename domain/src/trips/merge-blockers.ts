@@ -2,6 +2,7 @@ import { DAY_MS } from '../format';
 import { isDeepEqual, type Language, type Trip } from '../records';
 import { getDistanceM } from '../track';
 import { validateTrip } from '../validation';
+import { sortNewestFirst } from './logbook-list';
 import { combineTrips } from './merge-trips';
 import { getEndPlace, getPlacePosition, getStartPlace } from './trip-places';
 
@@ -37,6 +38,15 @@ const MESSAGES = {
 } satisfies Record<string, Record<Language, string>>;
 
 export type MergeBlocker = keyof typeof MESSAGES;
+
+/** Returns the members of `trips` that start directly before and after `trip`: the only ones it may be merged with. */
+export function findAdjacentTrips(trip: Trip, trips: Trip[]): { previous: Trip | undefined; next: Trip | undefined } {
+  const otherTrips = sortNewestFirst(trips.filter((other) => other.id !== trip.id));
+  return {
+    previous: otherTrips.find((other) => other.startedAt <= trip.startedAt),
+    next: otherTrips.filter((other) => other.startedAt > trip.startedAt).at(-1),
+  };
+}
 
 function areConnected(first: Trip, second: Trip): boolean {
   const end = getPlacePosition(getEndPlace(first));

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildExpense, buildTrip, createTestId, RATE_TABLES } from '../../test/builders';
 import type { Trip } from '../records';
-import { findMergeBlocker, type MergeBlocker } from './merge-blockers';
+import { findAdjacentTrips, findMergeBlocker, type MergeBlocker } from './merge-blockers';
 import { combineTrips, mergeTrips } from './merge-trips';
 
 const outbound = buildTrip({ id: 'outbound', favouriteId: 'customer' });
@@ -57,6 +57,18 @@ describe('mergeTrips', () => {
         { kind: 'expense', record: { tripId: 'outbound' } },
       ],
       deletions: [{ kind: 'trip', id: 'inbound' }],
+    });
+  });
+});
+
+describe('findAdjacentTrips', () => {
+  it('skips no trip', () => {
+    const trips = ['04', '08', '05', '07'].map((hour) =>
+      buildTrip({ id: hour, startedAt: `2026-05-04T${hour}:00:00.000Z` }),
+    );
+    expect(findAdjacentTrips(outbound, [outbound, ...trips])).toMatchObject({
+      previous: { id: '05' },
+      next: { id: '07' },
     });
   });
 });

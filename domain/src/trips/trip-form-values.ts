@@ -1,5 +1,6 @@
 import { formatPlainDecimal, normaliseLine, toOsloDateTime } from '../format';
 import type { CalendarDate, ClockTime, Favourite, Instant, Language, Trip, TripType, Visit } from '../records';
+import { type FormSubmission, rebaseFormValues } from '../validation';
 import { findFavourite, getEndPlace, getStartPlace, type TripPlace } from './trip-places';
 
 /** The form holds edits instead of the visits, so that geocoding can fill the other visits while it is open. */
@@ -58,6 +59,18 @@ export function toTripFormValues(trip: Trip, language: Language): TripFormValues
     trailerKm: formatOptionalKm(trip.trailerKm, language),
     forestRoadKm: formatOptionalKm(trip.forestRoadKm, language),
   };
+}
+
+/** As `rebaseFormValues`, but passengers that were added to the trip meanwhile join those that were typed. */
+export function rebaseTripFormValues(
+  form: FormSubmission<TripFormValues>,
+  latestValues: TripFormValues,
+): TripFormValues {
+  const values = rebaseFormValues(form, latestValues);
+  const knownNames = new Set(['', ...form.initialValues.passengerNames, ...values.passengerNames].map(normaliseLine));
+  const addedNames = latestValues.passengerNames.filter((name) => !knownNames.has(normaliseLine(name)));
+  if (addedNames.length === 0) return values;
+  return { ...values, passengerNames: [...values.passengerNames.filter((name) => name !== ''), ...addedNames] };
 }
 
 /** Where several edits name one visit, the last applies. */

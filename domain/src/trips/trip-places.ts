@@ -1,3 +1,4 @@
+import { formatDayAndMonth, toOsloDateTime, toOsloTime } from '../format';
 import type { Favourite, Language, Position, Trip } from '../records';
 
 /** One end of a trip. The coordinates are null for a typed address. */
@@ -37,6 +38,12 @@ export function formatAddress(address: string, language: Language): string {
 /** Returns "Storgata 1, Oslo → Maridalsveien 600, Oslo". */
 export function formatRoute(trip: Pick<Trip, 'startAddress' | 'endAddress'>, language: Language): string {
   return `${formatAddress(trip.startAddress, language)} → ${formatAddress(trip.endAddress, language)}`;
+}
+
+/** Returns "4 May 08:00–08:20". */
+export function formatTripTimes(trip: Pick<Trip, 'startedAt' | 'endedAt'>, language: Language): string {
+  const start = toOsloDateTime(trip.startedAt);
+  return `${formatDayAndMonth(start.date, language)} ${start.time}–${toOsloTime(trip.endedAt)}`;
 }
 
 /** Returns a route note that names intermediate stops, or '' for none. "Via" is the word in both languages. */

@@ -1,4 +1,4 @@
-import { isCalendarDate, type NumberErrorCode } from '../format';
+import { isCalendarDate, normaliseSignInCode, type NumberErrorCode } from '../format';
 import { LIMITS } from './limits';
 
 export type ValidationCode =
@@ -9,6 +9,7 @@ export type ValidationCode =
   | 'out_of_range'
   | 'invalid_character'
   | 'invalid_email'
+  | 'invalid_sign_in_code'
   | 'invalid_date'
   | 'invalid_time'
   | 'end_before_start'
@@ -29,6 +30,11 @@ export interface ValidationIssue extends FieldError {
 /** Converts `{ field: error or null }` to a list of the errors. */
 export function collectIssues(errorsByField: Record<string, FieldError | null>): ValidationIssue[] {
   return Object.entries(errorsByField).flatMap(([field, error]) => (error ? [{ field, ...error }] : []));
+}
+
+export function assertNoIssues(issues: ValidationIssue[]): void {
+  if (issues.length > 0)
+    throw new Error(`Invalid fields: ${issues.map(({ field, code }) => `${field} (${code})`).join(', ')}.`);
 }
 
 /** PostgreSQL stores neither NUL nor a lone surrogate. */
@@ -68,4 +74,8 @@ export function checkEmail(email: string): FieldError | null {
 export function checkPassword(password: string): FieldError | null {
   if (password.length < LIMITS.minPasswordLength) return { code: 'too_short', min: LIMITS.minPasswordLength };
   return checkText(password, LIMITS.maxPasswordLength);
+}
+
+export function checkSignInCode(text: string): FieldError | null {
+  return /^\d{6}$/.test(normaliseSignInCode(text)) ? null : { code: 'invalid_sign_in_code' };
 }

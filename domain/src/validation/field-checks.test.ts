@@ -1,0 +1,12 @@
+import { describe, expect, it } from 'vitest';
+import { checkSignInCode } from './field-checks';
+
+describe('checkSignInCode', () => {
+  it.each(['012345', ' 012 345\n', '012-345'])('accepts %j', (text) => {
+    expect(checkSignInCode(text)).toBeNull();
+  });
+
+  it.each(['', '12345', '1234567', '12345a'])('rejects %j', (text) => {
+    expect(checkSignInCode(text)).toEqual({ code: 'invalid_sign_in_code' });
+  });
+});

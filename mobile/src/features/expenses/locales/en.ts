@@ -1,0 +1,33 @@
+export const en = {
+  kind: { parking: 'Parking', toll: 'Toll', ferry: 'Ferry', other: 'Other' },
+  list: {
+    title: 'Expenses',
+    add: 'Add expense',
+    blankAmount: 'No amount',
+    notClaimed: 'The expenses of a private trip are not claimed.',
+  },
+  editor: {
+    title: 'Expense',
+    newTitle: 'New expense',
+    kind: 'Kind of expense',
+    amount: 'Amount',
+    currency: 'NOK',
+    date: 'Date',
+    note: 'Note',
+    notePlaceholder: 'Where, or what for',
+    delete: 'Delete expense',
+  },
+  receipt: {
+    title: 'Receipt',
+    image: 'Photo of the receipt',
+    camera: 'Camera',
+    library: 'Photos',
+    remove: 'Remove photo',
+    required: 'This kind of expense needs a receipt. It is attached to the report.',
+    optional: 'Optional for tolls and parking. A receipt is attached to the report.',
+    cameraDenied: 'Veilogg has no access to the camera. Allow it in the settings, or choose a photo.',
+    pickFailed: 'The photo could not be used. Try again, or choose another.',
+    unavailable: 'The receipt is not on this phone yet. Connect to the internet to fetch it.',
+  },
+  deletion: { title: 'Delete this expense?', message: 'Any receipt is deleted too. This cannot be undone.' },
+};

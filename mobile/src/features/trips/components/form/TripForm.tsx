@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { RateTables } from '@veilogg/domain/allowance';
+import { type TripAggregate, UNSAVED } from '@veilogg/domain/records';
+import { getTripStatus } from '@veilogg/domain/trips';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Screen, useDiscardGuard } from '../../../../components/ui';
+import { ExpenseList } from '../../../expenses/components/ExpenseList';
+import { SuggestionsPanel } from '../../../suggestions/components/SuggestionsPanel';
+import { useTripForm } from '../../hooks/use-trip-form';
+import { AmountCard } from './AmountCard';
+import { DistanceSection } from './DistanceSection';
+import { PassengerSection } from './PassengerSection';
+import { PurposeCard } from './PurposeCard';
+import { RouteSection } from './RouteSection';
+import { SaveFooter } from './SaveFooter';
+import { TripActions } from './TripActions';
+import { TripMap } from './TripMap';
+import { TripWarnings } from './TripWarnings';
+
+interface TripFormProps {
+  /** The latest stored version, or a trip that is not saved yet. */
+  aggregate: TripAggregate;
+  rateTables: RateTables;
+}
+
+export function TripForm({ aggregate, rateTables }: TripFormProps): ReactElement {
+  const { t } = useTranslation('trips');
+  const navigation = useNavigation();
+  const { trip, expenses } = aggregate;
+  const { form, editedTrip, isEdited, isSaving, saveTrip } = useTripForm(trip, rateTables);
+  const { leaveScreen } = useDiscardGuard(isEdited);
+  const isStored = trip.updatedAt !== UNSAVED;
+
+  function openExpenseEditor(expenseId?: string): void {
+    navigation.navigate('ExpenseEditor', { tripId: trip.id, expenseId });
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={t(isStored ? 'form.title' : 'form.newTitle')}
+        footer={<SaveFooter isSaving={isSaving} onSave={() => saveTrip(leaveScreen)} />}
+      >
+        <TripMap aggregate={aggregate} />
+        <AmountCard
+          trip={editedTrip}
+          expenses={expenses}
+          rateTables={rateTables}
+          status={isStored ? getTripStatus(trip) : undefined}
+        />
+        <TripWarnings storedTrip={trip} editedTrip={editedTrip} />
+        <PurposeCard trip={editedTrip} />
+        {editedTrip.type === 'work' && <SuggestionsPanel aggregate={aggregate} />}
+        <RouteSection trip={editedTrip} />
+        {/* The distance of a manual trip is required, so it follows the route that it belongs to. */}
+        {trip.gpsDistanceKm === null && <DistanceSection trip={editedTrip} />}
+        <PassengerSection />
+        <ExpenseList
+          expenses={expenses}
+          isClaimable={editedTrip.type === 'work'}
+          onOpen={openExpenseEditor}
+          onAdd={() => (isStored ? openExpenseEditor() : saveTrip(openExpenseEditor))}
+        />
+        {trip.gpsDistanceKm !== null && <DistanceSection trip={editedTrip} />}
+        {isStored && (
+          <TripActions
+            trip={editedTrip}
+            runAfterSave={(action) => (isEdited ? saveTrip(action) : action())}
+            leaveScreen={leaveScreen}
+          />
+        )}
+      </Screen>
+    </FormProvider>
+  );
+}

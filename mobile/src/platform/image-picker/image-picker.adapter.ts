@@ -1,0 +1,28 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import type { ImagePicker, ImagePickResult, ImageSource } from './image-picker.types';
+
+const MAX_SIDE_PX = 1800;
+const JPEG_QUALITY = 0.7;
+
+/** Both platforms encode the decoded bitmap, so the copy has no EXIF data and thus no GPS position. */
+async function saveDownscaledJpeg(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri, { maxWidth: MAX_SIDE_PX, maxHeight: MAX_SIDE_PX });
+  const image = await context.renderAsync();
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  image.release();
+  context.release();
+  return result.uri;
+}
+
+async function pickImage(source: ImageSource): Promise<ImagePickResult> {
+  // The system's photo picker needs no permission.
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
+  const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
+  return asset ? { status: 'picked', cacheUri: await saveDownscaledJpeg(asset.uri) } : { status: 'cancelled' };
+}
+
+export function createImagePickerAdapter(): ImagePicker {
+  return { pickImage };
+}

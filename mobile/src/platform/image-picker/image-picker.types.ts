@@ -1,0 +1,8 @@
+export type ImageSource = 'camera' | 'library';
+
+export type ImagePickResult = { status: 'picked'; cacheUri: string } | { status: 'cancelled' | 'denied' };
+
+export interface ImagePicker {
+  /** A picked image is an upright, downscaled JPEG without metadata, in the cache directory. */
+  pickImage(source: ImageSource): Promise<ImagePickResult>;
+}
