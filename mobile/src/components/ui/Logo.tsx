@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Image } from 'react-native';
+
+export function Logo({ size = 64 }: { size?: number }): ReactElement {
+  return <Image aria-hidden source={require('../../../assets/logo.png')} style={{ width: size, height: size }} />;
+}

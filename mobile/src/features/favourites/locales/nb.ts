@@ -1,0 +1,33 @@
+import type { en } from './en';
+
+export const nb: typeof en = {
+  title: 'Favoritter',
+  add: 'Legg til favoritt',
+  edit: 'Rediger favoritt',
+  pick: 'Velg en favoritt',
+  pickNone: 'Ingen favoritt',
+  search: 'Søk i favoritter',
+  showMore: 'Vis flere',
+  emptyTitle: 'Ingen favoritter ennå',
+  emptyMessage: 'Lagre steder og kunder du besøker ofte. Turer som slutter der, får formålet fylt ut.',
+  noMatches: 'Ingen treff. Prøv et navn, en adresse eller et formål.',
+  groups: { place: 'Steder', customer: 'Kunder' },
+  kind: 'Type favoritt',
+  kinds: { place: 'Sted', customer: 'Kunde' },
+  name: 'Navn',
+  address: 'Adresse',
+  locatedHint: 'Turer som slutter innen {{radiusM}} m, får denne favoritten.',
+  unlocatedHint: 'Velg en adresse fra søket, så knyttes turer til favoritten automatisk.',
+  defaultPurpose: 'Standardformål',
+  defaultPurposeHint: 'Valgfritt. Fylles ut på turer som mangler formål.',
+  deleteMessage: 'Turene dine beholder adresser og formål.',
+  searchUnavailable: 'Adressesøket er ikke tilgjengelig nå. Du kan lagre adressen slik du skrev den.',
+  noAddresses: 'Fant ingen adresse. Sjekk stavingen, eller lagre den slik du skrev den.',
+  visits: {
+    title_zero: 'Ingen besøk ennå',
+    title_one: '{{count}} besøk',
+    title_other: '{{count}} besøk',
+    empty: 'Her vises turer som slutter eller stopper på stedet.',
+    stay: '{{count}} min stopp',
+  },
+};

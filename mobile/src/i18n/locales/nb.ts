@@ -1,0 +1,38 @@
+import type { en } from './en';
+
+export const nb: typeof en = {
+  add: 'Legg til',
+  back: 'Tilbake',
+  cancel: 'Avbryt',
+  clear: 'Tøm',
+  close: 'Lukk',
+  closeOverlay: 'Lukk panelet',
+  continue: 'Fortsett',
+  delete: 'Slett',
+  deleteNamed: 'Slette {{name}}?',
+  done: 'Ferdig',
+  edit: 'Rediger',
+  retry: 'Prøv igjen',
+  save: 'Lagre',
+  undo: 'Angre',
+  openSettings: 'Åpne innstillinger',
+  loading: 'Laster',
+  loadFailed: 'Dette kunne ikke lastes inn. Dataene dine er trygge.',
+  saveFailed: 'Endringen ble ikke lagret. Sjekk at telefonen har ledig plass, og prøv igjen.',
+  notFound: 'Dette er slettet, kanskje på en annen enhet.',
+  previousMonth: 'Forrige måned',
+  nextMonth: 'Neste måned',
+  tripCount_one: '{{count}} tur',
+  tripCount_other: '{{count}} turer',
+  tabs: { Home: 'Hjem', Logbook: 'Kjørebok', Reports: 'Rapporter', Settings: 'Innstillinger' },
+  discard: {
+    title: 'Forkaste endringene?',
+    message: 'Det du har endret her, er ikke lagret.',
+    confirm: 'Forkast',
+    cancel: 'Fortsett å redigere',
+  },
+  crash: {
+    title: 'Noe gikk galt',
+    message: 'Lagrede turer er trygge, og en tur som er i gang, registreres videre.',
+  },
+};

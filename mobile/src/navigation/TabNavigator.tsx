@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/ui';
+import { ReportsScreen } from '../features/reports/screens/ReportsScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { SyncFailureToast } from '../features/sync/components/SyncFailureToast';
+import { HomeScreen } from '../features/tracking/screens/HomeScreen';
+import { LogbookScreen } from '../features/trips/screens/LogbookScreen';
+import { useTheme } from '../theme';
+import type { TabParamList } from './root-stack';
+
+const TAB_BAR_HEIGHT = 58;
+const TAB_ICONS = { Home: 'home', Logbook: 'book', Reports: 'document-text', Settings: 'settings' } as const;
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <Tabs.Navigator
+        screenOptions={({ route: { name } }) => ({
+          headerShown: false,
+          title: t(`tabs.${name}`),
+          // The default label on iOS ends in "tab, 1 of 4" in every language.
+          tabBarAccessibilityLabel: t(`tabs.${name}`),
+          tabBarInactiveTintColor: colors.secondary,
+          // Four enlarged labels do not fit side by side. iOS magnifies a tab on a long press instead.
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+          tabBarIcon: ({ focused }) => (
+            <Icon
+              name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+              size={23}
+              color={focused ? 'link' : 'secondary'}
+            />
+          ),
+        })}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Logbook" component={LogbookScreen} />
+        <Tabs.Screen name="Reports" component={ReportsScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Navigator>
+      <SyncFailureToast />
+    </>
+  );
+}
