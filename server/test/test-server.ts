@@ -11,6 +11,8 @@ import { startTestMailbox, type TestMailbox } from './test-mailbox';
 export interface TestServer {
   url: string;
   context: AppContext;
+  /** Starts another instance on the same database when passed to `spawnServer`. */
+  environment: NodeJS.ProcessEnv;
   mailbox: TestMailbox;
   logLines: string[];
   /** Sends requests without a token. */
@@ -19,7 +21,7 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-export function createTestEnvironment(databaseUrl: string, smtpUrl: string): Record<string, string | undefined> {
+export function createTestEnvironment(databaseUrl: string, smtpUrl: string): NodeJS.ProcessEnv {
   return {
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '5',
@@ -37,7 +39,8 @@ export function createTestEnvironment(databaseUrl: string, smtpUrl: string): Rec
 export async function startTestServer(overrides: Record<string, string> = {}): Promise<TestServer> {
   const testDatabase = await createTestDatabase();
   const mailbox = await startTestMailbox();
-  const config = loadConfig({ ...createTestEnvironment(testDatabase.url, mailbox.url), ...overrides });
+  const environment = { ...createTestEnvironment(testDatabase.url, mailbox.url), ...overrides };
+  const config = loadConfig(environment);
 
   const logLines: string[] = [];
   const logger = createLogger(config.LOG_LEVEL, {
@@ -52,6 +55,7 @@ export async function startTestServer(overrides: Record<string, string> = {}): P
   return {
     url,
     context: server.context,
+    environment,
     mailbox,
     logLines,
     api: supertest.agent(url),

@@ -52,7 +52,7 @@ export const accountRoutes: Route[] = [
     async handle({ context, session }) {
       await consumeRateLimit(context, EXPORT_LIMIT, session.userId);
       const fileName = `veilogg-${toOsloDate(toInstant(Date.now()))}.zip`;
-      return { fileName, content: await exportAccount(context.database, session.account) };
+      return { fileName, content: await exportAccount(context, session.account) };
     },
   }),
 ];

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { resolveRate } from '@veilogg/domain/allowance';
 import { isCalendarDate, parseNok } from '@veilogg/domain/format';
 import type { Rate } from '@veilogg/domain/records';
-import { checkRange, describeFieldError, LIMITS } from '@veilogg/domain/validation';
+import { checkRange, describeFieldError, type FieldError, LIMITS } from '@veilogg/domain/validation';
 import { SetupError } from '../../setup-error';
 
 const FIELDS_BY_OPTION = {
@@ -27,7 +27,8 @@ function parseOptions(args: string[]): Record<string, string | undefined> {
 
 function parseAmount(option: string, text: string): number {
   const { value, errorCode = 'required' } = parseNok(text);
-  const error = typeof value === 'number' ? checkRange(value, 0, LIMITS.maxRateNok) : { code: errorCode };
+  const error: FieldError | null =
+    typeof value === 'number' ? checkRange(value, 0, LIMITS.maxRateNok) : { code: errorCode };
   if (error) throw new SetupError(`--${option} "${text}": ${describeFieldError(error, 'en')}`);
   return Number(value);
 }
