@@ -92,3 +92,7 @@ export function listReviewGroups(
   );
   return [...groups.filter((group) => !hasProposal(group)), ...groups.filter(hasProposal)];
 }
+
+export function countGroupTrips(groups: ReviewGroup[]): number {
+  return groups.reduce((tripCount, group) => tripCount + group.items.length, 0);
+}

@@ -1,0 +1,28 @@
+import type { en } from './en';
+
+export const nb: typeof en = {
+  title: 'Gjennomgang',
+  readyCount: '{{readyCount}} av {{draftCount}} kan bekreftes',
+  nothingClaimedYet: 'Ingenting lagres før du bekrefter.',
+  needsAnswer: 'Trenger svar fra deg',
+  proposed: 'Foreslått',
+  type: 'Type',
+  work: 'Jobb',
+  private: 'Privat',
+  purpose: 'Formål',
+  passengers: 'Med {{names}}',
+  expenses: '{{amount}} i utlegg',
+  change: 'Endre',
+  showTrips: 'Vis turer',
+  hideTrips: 'Skjul turer',
+  confirm: 'Bekreft',
+  confirmRoute: 'Bekreft {{route}}',
+  confirmAll: 'Bekreft alle',
+  confirmReady_one: 'Bekreft {{count}} tur',
+  confirmReady_other: 'Bekreft {{count}} turer',
+  confirmed_one: '{{count}} tur er bekreftet',
+  confirmed_other: '{{count}} turer er bekreftet',
+  doneTitle: 'Alt er gjennomgått',
+  doneMessage: 'Det er ingen ufullstendige turer i {{month}}.',
+  openReport: 'Gå til rapporten',
+};
