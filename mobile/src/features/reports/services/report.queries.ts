@@ -1,6 +1,7 @@
 import { addMonths, getMonthPeriod, getPeriodBounds, toOsloDate } from '@veilogg/domain/format';
 import type { CalendarMonth, Period, Report, ReportHeader } from '@veilogg/domain/records';
 import {
+  findCoveredTrips,
   getOriginalId,
   getReportPeriod,
   getReportState,
@@ -33,6 +34,14 @@ const isUnclaimedWorkTrip = and(isNull(trips.reportId), eq(trips.type, 'work'));
 function matchPeriod(period: Period): SQL | undefined {
   const { start, end } = getPeriodBounds(period);
   return and(gte(trips.startedAt, start), lt(trips.startedAt, end));
+}
+
+function matchReportTrips(report: Report): SQL | undefined {
+  return or(
+    matchPeriod(getReportPeriod(report)),
+    isInList(trips.id, report.tripIds),
+    eq(trips.reportId, getOriginalId(report)),
+  );
 }
 
 export async function listQueuedReportIds(database: Database): Promise<string[]> {
@@ -72,6 +81,15 @@ async function findOlderTrips(database: Database, period: Period): Promise<Older
   return row?.firstStart ? { count: row.tripCount, earliestDate: toOsloDate(row.firstStart) } : null;
 }
 
+/** Reads the snapshots of only the pending reports and those that `isRelatedReport` selects. */
+async function readReports(database: Database, isRelatedReport?: (header: ReportHeader) => boolean): Promise<Report[]> {
+  const queuedReportIds = await listQueuedReportIds(database);
+  const reportIds = (await listReportHeaders(database))
+    .filter((header) => isReportPending(header, queuedReportIds) || isRelatedReport?.(header))
+    .map((header) => header.id);
+  return listRecords(database, 'report', isInList(reports.id, reportIds));
+}
+
 interface SourceFilter {
   tripCondition: SQL | undefined;
   isRelatedReport?: (header: ReportHeader) => boolean;
@@ -83,10 +101,6 @@ async function readSource(
   { tripCondition, isRelatedReport }: SourceFilter,
 ): Promise<ReportSource> {
   const aggregates = await listTripAggregates(database, tripCondition);
-  const queuedReportIds = await listQueuedReportIds(database);
-  const reportIds = (await listReportHeaders(database))
-    .filter((header) => isReportPending(header, queuedReportIds) || isRelatedReport?.(header))
-    .map((header) => header.id);
   return {
     email,
     profile: await findRecord(database, 'profile', userId),
@@ -97,8 +111,8 @@ async function readSource(
     trips: aggregates.map((aggregate) => aggregate.trip),
     expenses: aggregates.flatMap((aggregate) => aggregate.expenses),
     suggestions: aggregates.flatMap((aggregate) => aggregate.suggestions),
-    reports: await listRecords(database, 'report', isInList(reports.id, reportIds)),
-    queuedReportIds,
+    reports: await readReports(database, isRelatedReport),
+    queuedReportIds: await listQueuedReportIds(database),
     olderTrips: null,
   };
 }
@@ -117,12 +131,19 @@ export async function findReportDetail(
   if (!report) return null;
   const originalId = getOriginalId(report);
   const source = await readSource(database, user, {
-    tripCondition: or(
-      matchPeriod(getReportPeriod(report)),
-      isInList(trips.id, report.tripIds),
-      eq(trips.reportId, originalId),
-    ),
+    tripCondition: matchReportTrips(report),
     isRelatedReport: (header) => header.id === originalId || header.originalReportId === originalId,
   });
   return { report, state: getReportState(report, source.queuedReportIds), source };
+}
+
+/** Lists the trips of the claims that the recipient has or may have, and that have not yet set `reportId`. */
+export async function listHeldTrips(database: Database): Promise<{ tripId: string; reportId: string }[]> {
+  const heldTrips: { tripId: string; reportId: string }[] = [];
+  for (const report of await readReports(database)) {
+    if (report.kind !== 'claim') continue;
+    const coveredTrips = findCoveredTrips(report, await listRecords(database, 'trip', matchReportTrips(report)));
+    heldTrips.push(...coveredTrips.map((trip) => ({ tripId: trip.id, reportId: report.id })));
+  }
+  return heldTrips;
 }
