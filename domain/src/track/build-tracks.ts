@@ -1,5 +1,5 @@
 import type { SignalWarning, TrackPoint, Visit } from '../records';
-import { type Fix, isUsableFix, sortFixes } from './fix';
+import { type Fix, isFixInRecording, isUsableFix, sortFixes } from './fix';
 import { removeOutliers } from './outliers';
 import { listSignalWarnings } from './signal-warnings';
 import { buildTrackPoints } from './track-points';
@@ -15,7 +15,7 @@ export interface RecordedTrack extends Pick<TripPart, 'startedAtMs' | 'endedAtMs
 /** Builds one track per trip, and always at least one, from a recording's fixes in any order. */
 export function buildTracks(fixes: Fix[], options: RecordingOptions): RecordedTrack[] {
   const { startedAtMs, stoppedAtMs } = options;
-  const receivedFixes = sortFixes(fixes.filter((fix) => fix.timestampMs >= startedAtMs));
+  const receivedFixes = sortFixes(fixes.filter((fix) => isFixInRecording(fix, startedAtMs, stoppedAtMs)));
   const goodFixes = removeOutliers(receivedFixes.filter(isUsableFix));
   if (goodFixes.length === 0) {
     return [

@@ -1,6 +1,9 @@
+import { MINUTE_MS } from '../format';
 import type { Position } from '../records';
 
 const MAX_ACCURACY_M = 50;
+/** A fix may carry satellite time, which can be ahead of the phone's clock. */
+const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
 /** One position as the phone reported it. It may be wrong. */
 export interface Fix extends Position {
@@ -13,6 +16,11 @@ export interface Fix extends Position {
 export function isUsableFix({ lat, lng, accuracyM }: Fix): boolean {
   const hasPosition = Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
   return hasPosition && (accuracyM === null || (accuracyM >= 0 && accuracyM <= MAX_ACCURACY_M));
+}
+
+/** False for a cached fix from before Start, and for one dated in the future. */
+export function isFixInRecording({ timestampMs }: Fix, startedAtMs: number, nowMs: number): boolean {
+  return timestampMs >= startedAtMs && timestampMs <= nowMs + MAX_CLOCK_SKEW_MS;
 }
 
 function compareFixes(a: Fix, b: Fix): number {

@@ -1,5 +1,5 @@
 export * from './build-tracks';
-export { type Fix, isUsableFix } from './fix';
+export { type Fix, isFixInRecording, isUsableFix } from './fix';
 export * from './geometry';
 export * from './progress';
 export * from './route-projection';

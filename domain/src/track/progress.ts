@@ -88,7 +88,7 @@ function findCheckpoint(points: TrackPoint[], progress: Progress, lastFix: Fix):
  */
 export function advanceProgress(previous: Progress, fixes: Fix[], startedAtMs: number): ProgressUpdate {
   const { checkpoint } = previous;
-  const options = { startedAtMs, stoppedAtMs: startedAtMs, hasAutoPause: true };
+  const options = { startedAtMs, stoppedAtMs: fixes.at(-1)?.timestampMs ?? startedAtMs, hasAutoPause: true };
   const tracks = buildTracks(checkpoint ? [checkpoint.seed, ...fixes] : fixes, options);
   const { points, finalPause } = getSpan(tracks).to;
   const lastFix = finalPause?.to ?? points.at(-1);

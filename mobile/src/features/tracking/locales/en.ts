@@ -44,6 +44,7 @@ export const en = {
     writeFailed: 'Positions cannot be saved. Free up some storage on the phone. What is recorded so far is safe.',
     updatesFailed: 'The phone is not delivering positions. What is recorded so far is safe.',
     resume: 'Try again',
+    mapPending: 'The route appears here once the phone has a precise position. That is quickest outdoors.',
   },
   access: {
     denied: {
@@ -76,7 +77,6 @@ export const en = {
     recordingBody: 'Open the app and press Stop when you arrive.',
     pauseTitle: 'Have you arrived?',
     pauseBody: 'No driving for 15 minutes. Press Stop if the trip is over. Otherwise it resumes when you drive.',
-    monthlyTitle: 'Time to send {{month}}',
-    monthlyBody: 'You have work trips that are not claimed yet.',
+    monthlyTitle: 'Time to send the report for {{month}}',
   },
 };

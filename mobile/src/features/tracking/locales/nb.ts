@@ -45,6 +45,7 @@ export const nb: typeof en = {
     writeFailed: 'Posisjonene kan ikke lagres. Frigjør plass på telefonen. Det som er registrert så langt, er trygt.',
     updatesFailed: 'Telefonen leverer ikke posisjoner. Det som er registrert så langt, er trygt.',
     resume: 'Prøv igjen',
+    mapPending: 'Ruten vises her når telefonen har en nøyaktig posisjon. Det går raskest utendørs.',
   },
   access: {
     denied: {
@@ -77,7 +78,6 @@ export const nb: typeof en = {
     recordingBody: 'Åpne appen og trykk Stopp når du er fremme.',
     pauseTitle: 'Er du fremme?',
     pauseBody: 'Ingen kjøring på 15 minutter. Trykk Stopp hvis turen er over. Ellers fortsetter den når du kjører.',
-    monthlyTitle: 'På tide å sende {{month}}',
-    monthlyBody: 'Du har jobbturer som ikke er sendt inn.',
+    monthlyTitle: 'På tide å sende rapporten for {{month}}',
   },
 };
