@@ -7,6 +7,7 @@ import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { App } from './src/App';
 import { resolveApiUrl } from './src/config/api-url';
+import { registerRecordingTask } from './src/features/tracking/services/recording-task';
 import { appStateAdapter } from './src/platform/app-state/app-state.adapter';
 import { clockAdapter } from './src/platform/clock/clock.adapter';
 import { NativeDatePicker } from './src/platform/date-picker/date-picker.adapter';
@@ -63,5 +64,8 @@ const services: Services = {
 };
 
 const session = createSession(services);
+
+// The system can launch the app without screens to deliver fixes, so the task is defined outside React.
+registerRecordingTask(session);
 
 registerRootComponent(() => createElement(App, { services, session }));

@@ -1,6 +1,14 @@
 import { BUNDLED_RATE, type RateTables } from '@veilogg/domain/allowance';
 import { getPeriodBounds } from '@veilogg/domain/format';
-import type { Period, RecordKind, RecordsByKind, TripAggregate } from '@veilogg/domain/records';
+import type {
+  Expense,
+  Period,
+  RecordKind,
+  RecordsByKind,
+  Suggestion,
+  Trip,
+  TripAggregate,
+} from '@veilogg/domain/records';
 import { and, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { expenses, rates, RECORD_TABLES, suggestions, trips } from './record.tables';
@@ -57,6 +65,19 @@ export async function listTripAggregates(database: Database, condition: SQL | un
 export function listPeriodTrips(database: Database, period: Period): Promise<TripAggregate[]> {
   const { start, end } = getPeriodBounds(period);
   return listTripAggregates(database, and(gte(trips.startedAt, start), lt(trips.startedAt, end)));
+}
+
+/** As `listPeriodTrips`, as one list per kind. */
+export async function listPeriodRecords(
+  database: Database,
+  period: Period,
+): Promise<{ trips: Trip[]; expenses: Expense[]; suggestions: Suggestion[] }> {
+  const aggregates = await listPeriodTrips(database, period);
+  return {
+    trips: aggregates.map((aggregate) => aggregate.trip),
+    expenses: aggregates.flatMap((aggregate) => aggregate.expenses),
+    suggestions: aggregates.flatMap((aggregate) => aggregate.suggestions),
+  };
 }
 
 export async function findTripAggregate(database: Database, tripId: string): Promise<TripAggregate | null> {

@@ -17,6 +17,7 @@ import { createFaultyBackend, type FaultyBackend } from '../../../dev/fakes/faul
 import type { FakeAccount } from '../../../dev/fakes/server/fake-account';
 import { createFakeServer, type FakeServer } from '../../../dev/fakes/server/fake-server';
 import { listRecords } from '../../src/database/record.queries';
+import { registerRecordingTask } from '../../src/features/tracking/services/recording-task';
 import type { Preferences } from '../../src/preferences/preferences';
 import type { Account } from '../../src/session/account.types';
 import { beginSession, restoreSession } from '../../src/session/begin-session';
@@ -90,7 +91,9 @@ export class TestPhone {
   }
 
   private launchProcess(): Session {
-    return createSession(this.services);
+    const session = createSession(this.services);
+    registerRecordingTask(session);
+    return session;
   }
 }
 

@@ -11,10 +11,11 @@ import { useSyncStatus } from '../hooks/use-sync-status';
 
 export function RestoringScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'auth', 'common']);
-  const { isSyncing, error, pullProgress } = useSyncStatus();
+  const { isSyncing, error, restoreProgress } = useSyncStatus();
   const retrySync = useRetrySync();
   const signOut = useSignOut();
-  const fraction = pullProgress?.totalCount ? pullProgress.pulledCount / pullProgress.totalCount : 0;
+  const { pulledCount, remainingCount } = restoreProgress;
+  const fraction = pulledCount === 0 ? 0 : pulledCount / (pulledCount + remainingCount);
 
   return (
     <Screen>

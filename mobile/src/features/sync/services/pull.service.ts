@@ -18,6 +18,14 @@ async function storePage(account: Account, page: PullPage): Promise<void> {
   if (hasRateChanged || page.changes.length > 0) refreshQueries(account);
 }
 
+function reportRestoreProgress({ sync }: Account, { changes, remainingCount }: PullPage): void {
+  const { lastSyncedAt, restoreProgress } = sync.status.getState();
+  if (lastSyncedAt !== null) return;
+  sync.status.setState({
+    restoreProgress: { pulledCount: restoreProgress.pulledCount + changes.length, remainingCount },
+  });
+}
+
 async function finishPull(account: Account): Promise<void> {
   const lastSyncedAt = toInstant(account.services.clock.getNowMs());
   const hasRolledBack = await account.database.write(async (transaction) => {
@@ -29,14 +37,12 @@ async function finishPull(account: Account): Promise<void> {
 }
 
 export async function pullChanges(account: Account): Promise<void> {
-  let pulledCount = 0;
   let page: PullPage;
   do {
     const { cursor } = await account.database.read(getSyncState);
     page = await account.api.requestJson('get', '/sync/pull', { query: { since: cursor ?? undefined } });
     await storePage(account, page);
-    pulledCount += page.changes.length;
-    account.sync.status.setState({ pullProgress: { pulledCount, totalCount: pulledCount + page.remainingCount } });
+    reportRestoreProgress(account, page);
   } while (page.remainingCount > 0);
   await finishPull(account);
 }

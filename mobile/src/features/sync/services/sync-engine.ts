@@ -8,8 +8,8 @@ export interface SyncStatus {
   error: unknown;
   /** Null until the logbook is restored. */
   lastSyncedAt: Instant | null;
-  /** The progress of the latest pull, in records. */
-  pullProgress: { pulledCount: number; totalCount: number } | null;
+  /** Counts records, since the app was launched. */
+  restoreProgress: { pulledCount: number; remainingCount: number };
   /** Increases each time the server rejects something. */
   rejectionCount: number;
 }
@@ -31,7 +31,7 @@ export class SyncEngine {
       isSyncing: false,
       error: null,
       lastSyncedAt,
-      pullProgress: null,
+      restoreProgress: { pulledCount: 0, remainingCount: 0 },
       rejectionCount: 0,
     }));
   }

@@ -1,4 +1,6 @@
 import type { Account } from '../../../session/account.types';
+import { pushQueuedDeliveries } from '../../reports/services/delivery.service';
+import { syncTollPoints } from '../../suggestions/services/toll-point-sync.service';
 import { geocodeTrips } from './geocoding.service';
 import { pullChanges } from './pull.service';
 import { pushQueue } from './push.service';
@@ -23,8 +25,10 @@ export async function runSyncPass(account: Account, renewToken: () => Promise<vo
   // The new addresses are pushed before the pull, which would otherwise blank them until the next pass.
   await pushQueue(account);
   await uploadFiles(account).catch(deferError);
+  await pushQueuedDeliveries(account).catch(deferError);
   await pullChanges(account);
   retryFailedDownloads(account);
+  await syncTollPoints(account).catch(deferError);
   await renewToken().catch(deferError);
   if (errors.length > 0) throw errors[0];
 }
