@@ -1,1 +1,2 @@
 export * from './expense-form';
+export * from './receipt-image';

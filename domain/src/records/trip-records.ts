@@ -103,7 +103,7 @@ export interface Suggestion extends SyncedRecord {
   passedAt: Instant | null;
   lat: number | null;
   lng: number | null;
-  /** True for a station beside a gap's straight line. */
+  /** True for a station beside a gap's straight line, or further from the track than GPS error explains. */
   isUncertain: boolean;
   /** The length of a ferry crossing; 0 for other kinds. */
   ferryKm: number;

@@ -1,4 +1,5 @@
 import { type RateTables, roundKm } from '../allowance';
+import type { Place } from '../favourites';
 import { normaliseLine, normaliseText, parseKm } from '../format';
 import { isDeepEqual, type Trip, UNSAVED } from '../records';
 import {
@@ -14,7 +15,7 @@ import {
 import { clearUnusedOverrideReason } from './trip-distance';
 import { checkTimeValues, readTripTimes } from './trip-form-times';
 import { applyVisitEdits, rebaseTripFormValues, toTripFormValues, type TripFormValues } from './trip-form-values';
-import { getEndPlace, getStartPlace, toEndFields, toStartFields, type TripPlace } from './trip-places';
+import { getEndPlace, getStartPlace, toEndFields, toStartFields } from './trip-places';
 import { completeTrip } from './trip-state';
 
 export interface TripFormResult {
@@ -36,7 +37,7 @@ const FORM_FIELD_BY_RECORD_FIELD: Record<string, keyof TripFormValues> = {
 };
 
 /** New coordinates come from a search result or a favourite. The stored ones stay valid only with the stored address. */
-function readPlace(place: TripPlace, storedPlace: TripPlace): TripPlace {
+function readPlace(place: Place, storedPlace: Place): Place {
   const address = normaliseLine(place.address);
   const hasNewPosition = place.lat !== null && (place.lat !== storedPlace.lat || place.lng !== storedPlace.lng);
   if (hasNewPosition) return { address, lat: place.lat, lng: place.lng };

@@ -2,7 +2,8 @@ import { fromOsloDateTime, HOUR_MS, MINUTE_MS, toInstant, toOsloDate, toOsloTime
 import type { Instant, Trip, Visit } from '../records';
 import { createBlankTrip } from './create-trip';
 import { joinTexts } from './join-texts';
-import { formatViaNote, getEndPlace, getStartPlace, toEndFields, toStartFields } from './trip-places';
+import { getEndPlace, getStartPlace, toEndFields, toStartFields } from './trip-places';
+import { formatViaNote } from './trip-texts';
 
 /** The copy is a manual trip: it has no track, expenses or report, and `visits` become a route note without times. */
 function copyTrip(source: Trip, id: string, startedAt: Instant, visits: Visit[]): Trip {

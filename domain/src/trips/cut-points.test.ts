@@ -26,8 +26,8 @@ describe('listCutPoints', () => {
     expect(cuts).toMatchObject([{ pointIndex: 1, visit: { durationMinutes: 30 } }]);
   });
 
-  it('lists none inside a ferry crossing', () => {
-    const ferry = buildSuggestion({ kind: 'ferry', ferryKm: 3, passedAt: '2026-05-04T06:05:00.000Z' });
+  it.each(['06:05:00', '06:05:02'])('lists none inside a ferry crossing from %s', (time) => {
+    const ferry = buildSuggestion({ kind: 'ferry', ferryKm: 3, passedAt: `2026-05-04T${time}.000Z` });
     const cuts = listCuts([{ driveKm: 13 }], { ferryKm: 3, distanceKm: 10 }, [ferry]);
     expect(cuts.filter(({ first }) => first.gpsDistanceKm > 5 && first.gpsDistanceKm < 8)).toEqual([]);
   });

@@ -30,9 +30,10 @@ function accumulateLengths(points: TrackPoint[]): TrackLength[] {
   return lengths;
 }
 
+/** Returns the index of the point whose following segment contains `instant`, or a negative number. */
 function findPointIndex(points: TrackPoint[], instant: Instant): number {
   const timestampMs = Date.parse(instant);
-  return points.findIndex((point) => point.timestampMs >= timestampMs);
+  return points.findIndex((point) => point.timestampMs > timestampMs) - 1;
 }
 
 /** Returns the stretch of each ferry crossing, in metres from the start. */

@@ -12,9 +12,10 @@ export interface TripPart {
 }
 
 /** The second part starts at the cut point, or at the end of the standstill that begins there. */
-function getSecondPoints(points: TrackPoint[], { point, pointIndex }: CutPoint): TrackPoint[] {
+function getSecondPoints(points: TrackPoint[], { point, pointIndex, visit }: CutPoint): TrackPoint[] {
   const nextPoint = points[pointIndex + 1];
-  const startIndex = nextPoint && getDistanceM(point, nextPoint) === 0 ? pointIndex + 1 : pointIndex;
+  const isStandstill = visit !== null || (nextPoint !== undefined && getDistanceM(point, nextPoint) === 0);
+  const startIndex = isStandstill ? pointIndex + 1 : pointIndex;
   return points
     .slice(startIndex)
     .map((secondPoint, index) => (index === 0 ? { ...secondPoint, isAfterGap: false } : secondPoint));
@@ -22,7 +23,7 @@ function getSecondPoints(points: TrackPoint[], { point, pointIndex }: CutPoint):
 
 /** Where the driver has moved the trip's times off the track's, the duration is shared in proportion to distance. */
 function getCutTimes(trip: Trip, cut: CutPoint, departureMs: number): { arrivedAt: Instant; departedAt: Instant } {
-  const arrivedAt = toInstant(cut.point.timestampMs);
+  const arrivedAt = cut.visit?.arrivedAt ?? toInstant(cut.point.timestampMs);
   const departedAt = toInstant(departureMs);
   if (trip.startedAt < arrivedAt && departedAt < trip.endedAt) return { arrivedAt, departedAt };
   const durationMs = Date.parse(trip.endedAt) - Date.parse(trip.startedAt);

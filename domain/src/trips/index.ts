@@ -15,4 +15,4 @@ export * from './trip-form-values';
 export * from './trip-overlap';
 export * from './trip-places';
 export * from './trip-state';
-export * from './trip-status';
+export * from './trip-texts';

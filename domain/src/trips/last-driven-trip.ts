@@ -1,16 +1,15 @@
+import { FAVOURITE_RADIUS_M, type Place } from '../favourites';
 import { isDeepEqual, type Trip } from '../records';
 import { toSearchWords } from '../search';
 import { getDistanceM } from '../track';
 import { sortNewestFirst } from './logbook-list';
-import { getEndPlace, getPlacePosition, getStartPlace, type TripPlace } from './trip-places';
-
-const SAME_PLACE_RADIUS_M = 150;
+import { getEndPlace, getPlacePosition, getStartPlace } from './trip-places';
 
 /** Compares positions where both places have one, else addresses. */
-export function isSamePlace(a: TripPlace, b: TripPlace): boolean {
+export function isSamePlace(a: Place, b: Place): boolean {
   const positionOfA = getPlacePosition(a);
   const positionOfB = getPlacePosition(b);
-  if (positionOfA && positionOfB) return getDistanceM(positionOfA, positionOfB) <= SAME_PLACE_RADIUS_M;
+  if (positionOfA && positionOfB) return getDistanceM(positionOfA, positionOfB) <= FAVOURITE_RADIUS_M;
   const addressWords = toSearchWords(a.address);
   return addressWords.length > 0 && isDeepEqual(addressWords, toSearchWords(b.address));
 }
@@ -22,7 +21,7 @@ function isDirectRecording(trip: Trip): boolean {
 }
 
 /** Returns the latest direct recording from `start` to `end`, else in the other direction. A round trip has none. */
-export function findLastDrivenTrip(history: Trip[], start: TripPlace, end: TripPlace): Trip | undefined {
+export function findLastDrivenTrip(history: Trip[], start: Place, end: Place): Trip | undefined {
   if (isSamePlace(start, end)) return undefined;
   const recordings = sortNewestFirst(history.filter(isDirectRecording));
   return (

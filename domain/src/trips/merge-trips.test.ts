@@ -1,8 +1,12 @@
-import { describe, expect, it } from 'vitest';
+import { assert, describe, expect, it } from 'vitest';
 import { buildExpense, buildTrip, createTestId, RATE_TABLES } from '../../test/builders';
+import { buildRecordedTrip } from '../../test/recorded-trip';
 import type { Trip } from '../records';
+import { selectRecords } from '../sync';
+import { listCutPoints } from './cut-points';
 import { findAdjacentTrips, findMergeBlocker, type MergeBlocker } from './merge-blockers';
 import { combineTrips, mergeTrips } from './merge-trips';
+import { splitTrip } from './split-trip';
 
 const outbound = buildTrip({ id: 'outbound', favouriteId: 'customer' });
 const inbound = buildTrip({
@@ -58,6 +62,29 @@ describe('mergeTrips', () => {
       ],
       deletions: [{ kind: 'trip', id: 'inbound' }],
     });
+  });
+
+  it('is undone by a split at the stop, although Stop came after the last point and the tracks are 500 m apart', () => {
+    const context = { rateTables: RATE_TABLES, createId: createTestId };
+    const children = { expenses: [], suggestions: [] };
+    const first = buildRecordedTrip([{ driveKm: 10 }], { endedAt: '2026-05-04T06:10:20.000Z' });
+    const second = buildRecordedTrip([{ driveKm: 5 }], { startedAt: '2026-05-04T07:00:00.000Z', startLat: 60.0075 });
+    const { upserts = [], tracks = [] } = mergeTrips({
+      first: { ...first, ...children },
+      second: { ...second, ...children },
+      ...context,
+    });
+    const [trip] = selectRecords(upserts, 'trip');
+    assert(trip && tracks[0]);
+    const aggregate = { trip, ...children };
+    const { points } = tracks[0];
+    const cut = listCutPoints(aggregate, points).find(({ visit }) => visit !== null);
+    assert(cut);
+
+    expect(splitTrip({ aggregate, points, cut, favourites: [], ...context }).upserts).toMatchObject([
+      { record: { distanceKm: 10, endedAt: '2026-05-04T06:10:20.000Z' } },
+      { record: { distanceKm: 5, startedAt: '2026-05-04T07:00:00.000Z' } },
+    ]);
   });
 });
 

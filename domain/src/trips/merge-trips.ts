@@ -4,7 +4,8 @@ import { type ChangeSet, tagRecords, type TrackPoint, type Trip, type TripAggreg
 import { getDistanceM } from '../track';
 import { joinTexts } from './join-texts';
 import { clearUnusedOverrideReason } from './trip-distance';
-import { formatViaNote, getEndPlace, getPlacePosition, getStartPlace, toEndFields } from './trip-places';
+import { getEndPlace, getPlacePosition, getStartPlace, toEndFields } from './trip-places';
+import { formatViaNote } from './trip-texts';
 import { reviseTrip } from './trip-state';
 
 export interface MergeRequest {

@@ -93,6 +93,11 @@ describe('splitTrip', () => {
       { id: 'after' },
     ]);
   });
+
+  it('moves an expense without a time when the driver assigns it', () => {
+    const request = { ...buildRequest({ expenses: [buildExpense({ id: 'parking' })] }), movedExpenseIds: ['parking'] };
+    expect(selectRecords(splitTrip(request).upserts ?? [], 'expense')).toMatchObject([{ id: 'parking' }]);
+  });
 });
 
 describe('trimTrip', () => {

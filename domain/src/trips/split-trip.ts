@@ -2,8 +2,10 @@ import type { RateTables } from '../allowance';
 import { findNearestFavourite } from '../favourites';
 import {
   type ChangeSet,
+  type Expense,
   type Favourite,
   type RecordKey,
+  type Suggestion,
   tagRecords,
   type TrackPoint,
   type Trip,
@@ -20,6 +22,8 @@ export interface CutRequest {
   points: TrackPoint[];
   /** A member of `listCutPoints(aggregate, points)`. */
   cut: CutPoint;
+  /** Expenses without a time that the driver assigns to the part after the cut. */
+  movedExpenseIds?: string[];
   favourites: Favourite[];
   rateTables: RateTables;
   createId: () => string;
@@ -35,33 +39,36 @@ function finishPart(
   return { trip, track: { tripId: trip.id, trackVersion, points: part.points } };
 }
 
+export function listLaterExpenses({
+  aggregate,
+  cut,
+  movedExpenseIds = [],
+}: Pick<CutRequest, 'aggregate' | 'cut' | 'movedExpenseIds'>): Expense[] {
+  return aggregate.expenses.filter(
+    (expense) => isAfterPoint(expense, cut.point) || movedExpenseIds.includes(expense.id),
+  );
+}
+
+function listLaterSuggestions({ aggregate, cut }: CutRequest): Suggestion[] {
+  return aggregate.suggestions.filter((suggestion) => isAfterPoint(suggestion, cut.point));
+}
+
 /** The first part keeps the trip's id. Both parts keep its `reportId`, so neither can be claimed again. */
 export function splitTrip(request: CutRequest): ChangeSet {
-  const {
-    aggregate: { trip, expenses, suggestions },
-    points,
-    cut,
-    favourites,
-    createId,
-  } = request;
+  const { points, cut, favourites, createId } = request;
+  const { trip } = request.aggregate;
   const parts = divideTrip({ trip, points }, cut, favourites);
   const first = finishPart(parts.first, {}, request);
   const second = finishPart(parts.second, { id: createId(), updatedAt: UNSAVED, splitFromTripId: trip.id }, request);
 
   const tripId = second.trip.id;
-  const laterSuggestions = suggestions.filter((suggestion) => isAfterPoint(suggestion, cut.point));
-  const laterExpenses = expenses.filter((expense) => isAfterPoint(expense, cut.point));
+  const suggestions = listLaterSuggestions(request).map((suggestion) => ({ ...suggestion, tripId }));
+  const expenses = listLaterExpenses(request).map((expense) => ({ ...expense, tripId }));
   return {
     upserts: [
       ...tagRecords('trip', [first.trip, second.trip]),
-      ...tagRecords(
-        'suggestion',
-        laterSuggestions.map((suggestion) => ({ ...suggestion, tripId })),
-      ),
-      ...tagRecords(
-        'expense',
-        laterExpenses.map((expense) => ({ ...expense, tripId })),
-      ),
+      ...tagRecords('suggestion', suggestions),
+      ...tagRecords('expense', expenses),
     ],
     tracks: [first.track, second.track],
   };
@@ -69,31 +76,19 @@ export function splitTrip(request: CutRequest): ChangeSet {
 
 /** Removes everything after the cut, with the tolls and ferries that were passed there. */
 export function trimTrip(request: CutRequest): ChangeSet {
-  const {
-    aggregate: { trip, expenses, suggestions },
-    points,
-    cut,
-    favourites,
-  } = request;
+  const { points, cut, favourites } = request;
+  const { trip } = request.aggregate;
   const { first: part } = divideTrip({ trip, points }, cut, favourites);
   // A favourite at the removed end was attached automatically; any other was chosen by the driver.
   const endFavourite = findNearestFavourite(points.at(-1) ?? cut.point, favourites);
   const chosenFavouriteId = trip.favouriteId === endFavourite?.id ? null : trip.favouriteId;
   const kept = finishPart(part, { favouriteId: chosenFavouriteId ?? part.trip.favouriteId }, request);
-
-  const laterRecords = [
-    ...tagRecords(
-      'suggestion',
-      suggestions.filter((suggestion) => isAfterPoint(suggestion, cut.point)),
-    ),
-    ...tagRecords(
-      'expense',
-      expenses.filter((expense) => isAfterPoint(expense, cut.point)),
-    ),
-  ];
   return {
     upserts: tagRecords('trip', [kept.trip]),
-    deletions: laterRecords.map(({ kind, record }): RecordKey => ({ kind, id: record.id })),
+    deletions: [
+      ...listLaterSuggestions(request).map(({ id }): RecordKey => ({ kind: 'suggestion', id })),
+      ...listLaterExpenses(request).map(({ id }): RecordKey => ({ kind: 'expense', id })),
+    ],
     tracks: [kept.track],
   };
 }

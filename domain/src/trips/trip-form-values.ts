@@ -1,7 +1,8 @@
+import type { Place } from '../favourites';
 import { formatPlainDecimal, normaliseLine, toOsloDateTime } from '../format';
 import type { CalendarDate, ClockTime, Favourite, Instant, Language, Trip, TripType, Visit } from '../records';
 import { type FormSubmission, rebaseFormValues } from '../validation';
-import { findFavourite, getEndPlace, getStartPlace, type TripPlace } from './trip-places';
+import { findFavourite, getEndPlace, getStartPlace } from './trip-places';
 
 /** The form holds edits instead of the visits, so that geocoding can fill the other visits while it is open. */
 export interface VisitEdit {
@@ -16,11 +17,11 @@ export interface TripFormValues {
   purpose: string;
   favouriteId: string | null;
   vehicleId: string | null;
-  start: TripPlace;
+  start: Place;
   startDate: CalendarDate;
   startTime: ClockTime;
   visitEdits: VisitEdit[];
-  end: TripPlace;
+  end: Place;
   endDate: CalendarDate;
   endTime: ClockTime;
   routeNote: string;

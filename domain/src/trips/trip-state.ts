@@ -6,6 +6,13 @@ export function isTripClaimed(trip: Pick<Trip, 'reportId'>): boolean {
   return trip.reportId !== null;
 }
 
+/** A trip's state as the driver sees it. `changed` is a claimed trip that was edited after its report was sent. */
+export type TripStatus = Trip['state'] | 'changed';
+
+export function getTripStatus(trip: Trip): TripStatus {
+  return trip.state === 'complete' && isTripClaimed(trip) ? 'changed' : trip.state;
+}
+
 /** Reprices an edited trip. A reported trip returns to complete, and a draft stays a draft. */
 export function reviseTrip(trip: Trip, rateTables: RateTables): Trip {
   return priceTrip({ ...trip, state: trip.state === 'draft' ? 'draft' : 'complete' }, rateTables);

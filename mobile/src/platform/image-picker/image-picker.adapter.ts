@@ -1,15 +1,14 @@
+import { RECEIPT_IMAGE } from '@veilogg/domain/expenses';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { ImagePicker, ImagePickResult, ImageSource } from './image-picker.types';
 
-const MAX_SIDE_PX = 1800;
-const JPEG_QUALITY = 0.7;
-
 /** Both platforms encode the decoded bitmap, so the copy has no EXIF data and thus no GPS position. */
 async function saveDownscaledJpeg(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri, { maxWidth: MAX_SIDE_PX, maxHeight: MAX_SIDE_PX });
+  const { maxSidePx, jpegQuality } = RECEIPT_IMAGE;
+  const context = ImageManipulator.manipulate(uri, { maxWidth: maxSidePx, maxHeight: maxSidePx });
   const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality });
   image.release();
   context.release();
   return result.uri;

@@ -29,7 +29,10 @@ interface ExpenseFormProps {
 export function ExpenseForm({ title, trip, expense }: ExpenseFormProps): ReactElement {
   const { t } = useTranslation(['expenses', 'common']);
   const language = useLanguage();
-  const { form, values, isEdited, isSaving, pickedReceipt, setReceipt, saveExpense } = useExpenseForm(expense, trip);
+  const { form, editedExpense, isEdited, isSaving, pickedReceipt, setReceipt, saveExpense } = useExpenseForm(
+    expense,
+    trip,
+  );
   const { control } = form;
   const amountField = useField({ control, name: 'amountNok' });
   const { leaveScreen } = useDiscardGuard(isEdited);
@@ -40,7 +43,7 @@ export function ExpenseForm({ title, trip, expense }: ExpenseFormProps): ReactEl
       title={title}
       footer={<Button label={t('common:save')} isLoading={isSaving} onPress={() => saveExpense(leaveScreen)} />}
     >
-      <ExpenseKindPicker kind={values.kind} onChange={(kind) => form.setValue('kind', kind)} />
+      <ExpenseKindPicker kind={editedExpense.kind} onChange={(kind) => form.setValue('kind', kind)} />
       <Card>
         <AppTextInput
           {...amountField}
@@ -57,13 +60,7 @@ export function ExpenseForm({ title, trip, expense }: ExpenseFormProps): ReactEl
         <DateTimeField control={control} name="date" mode="date" label={t('editor.date')} />
         <TextField control={control} name="note" label={t('editor.note')} placeholder={t('editor.notePlaceholder')} />
       </Card>
-      <ReceiptSection
-        expenseId={expense.id}
-        kind={values.kind}
-        receiptUri={values.receiptUri}
-        pickedReceipt={pickedReceipt}
-        onChange={setReceipt}
-      />
+      <ReceiptSection expense={editedExpense} pickedReceipt={pickedReceipt} onChange={setReceipt} />
       {expense.updatedAt !== UNSAVED && (
         <Button
           variant="destructiveText"

@@ -1,4 +1,5 @@
-import type { ExpenseKind } from '@veilogg/domain/records';
+import type { Expense } from '@veilogg/domain/records';
+import { isReceiptRequired } from '@veilogg/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,25 +10,17 @@ import type { PickedReceipt } from '../services/expense.service';
 import { ReceiptImage, StoredReceiptImage } from './ReceiptImage';
 
 interface ReceiptSectionProps {
-  expenseId: string;
-  kind: ExpenseKind;
-  receiptUri: string | null;
+  expense: Expense;
   pickedReceipt: PickedReceipt | null;
   onChange: (receipt: PickedReceipt | null) => void;
 }
 
-export function ReceiptSection({
-  expenseId,
-  kind,
-  receiptUri,
-  pickedReceipt,
-  onChange,
-}: ReceiptSectionProps): ReactElement {
+export function ReceiptSection({ expense, pickedReceipt, onChange }: ReceiptSectionProps): ReactElement {
   const { t } = useTranslation(['expenses', 'common']);
   const { linking } = useServices();
   const { mutate: pickReceipt, data: pickResult, isPending, isError } = usePickReceipt(onChange);
 
-  if (receiptUri !== null) {
+  if (expense.receiptUri !== null) {
     const removeButton = (
       <Button variant="destructiveText" label={t('receipt.remove')} onPress={() => onChange(null)} />
     );
@@ -36,15 +29,17 @@ export function ReceiptSection({
         {pickedReceipt ? (
           <ReceiptImage uri={pickedReceipt.cacheUri} />
         ) : (
-          <StoredReceiptImage expenseId={expenseId} receiptUri={receiptUri} />
+          <StoredReceiptImage expenseId={expense.id} receiptUri={expense.receiptUri} />
         )}
       </Section>
     );
   }
 
-  const isReceiptRequired = kind === 'ferry' || kind === 'other';
   return (
-    <Section title={t('receipt.title')} footnote={t(isReceiptRequired ? 'receipt.required' : 'receipt.optional')}>
+    <Section
+      title={t('receipt.title')}
+      footnote={t(isReceiptRequired(expense) ? 'receipt.required' : 'receipt.optional')}
+    >
       <Row isWrapping gap="sm">
         <Button
           variant="secondary"

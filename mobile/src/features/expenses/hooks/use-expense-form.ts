@@ -13,7 +13,8 @@ import { type PickedReceipt, saveExpenseForm, storeReceipt } from '../services/e
 
 interface ExpenseForm {
   form: UseFormReturn<ExpenseFormValues>;
-  values: ExpenseFormValues;
+  /** The expense as it would be saved now. */
+  editedExpense: Expense;
   isEdited: boolean;
   isSaving: boolean;
   pickedReceipt: PickedReceipt | null;
@@ -32,6 +33,7 @@ export function useExpenseForm(expense: Expense, trip: Trip): ExpenseForm {
     listIssues: (submittedForm) => applyExpenseForm(expense, submittedForm).issues,
     rebaseValues: rebaseFormValues,
   });
+  const { expense: editedExpense, isChanged } = applyExpenseForm(expense, submission);
 
   function setReceipt(receipt: PickedReceipt | null): void {
     setPickedReceipt(receipt);
@@ -39,7 +41,7 @@ export function useExpenseForm(expense: Expense, trip: Trip): ExpenseForm {
   }
 
   async function confirmAndSave(onSaved: () => void): Promise<void> {
-    if (applyExpenseForm(expense, submission).isChanged) {
+    if (isChanged) {
       if (!(await confirmClaimChange([trip]))) return;
       if (pickedReceipt) await storeReceipt(account, pickedReceipt);
       await saveExpenseForm(account, expense, submission);
@@ -50,7 +52,7 @@ export function useExpenseForm(expense: Expense, trip: Trip): ExpenseForm {
   const { mutate, isPending } = useMutation({ mutationFn: confirmAndSave, onError: useSaveErrorToast() });
   return {
     form,
-    values: submission.values,
+    editedExpense,
     isEdited,
     isSaving: isPending,
     pickedReceipt,

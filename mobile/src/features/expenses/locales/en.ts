@@ -24,7 +24,7 @@ export const en = {
     library: 'Photos',
     remove: 'Remove photo',
     required: 'This kind of expense needs a receipt. It is attached to the report.',
-    optional: 'Optional for tolls and parking. A receipt is attached to the report.',
+    optional: 'Optional for this expense. A receipt is attached to the report.',
     cameraDenied: 'Veilogg has no access to the camera. Allow it in the settings, or choose a photo.',
     pickFailed: 'The photo could not be used. Try again, or choose another.',
     unavailable: 'The receipt is not on this phone yet. Connect to the internet to fetch it.',

@@ -26,7 +26,7 @@ export const nb: typeof en = {
     library: 'Bilder',
     remove: 'Fjern bildet',
     required: 'Denne typen utlegg krever kvittering. Den legges ved rapporten.',
-    optional: 'Valgfritt for bompenger og parkering. Kvitteringen legges ved rapporten.',
+    optional: 'Valgfritt for dette utlegget. Kvitteringen legges ved rapporten.',
     cameraDenied: 'Veilogg har ikke tilgang til kameraet. Gi tilgang i innstillingene, eller velg et bilde.',
     pickFailed: 'Bildet kunne ikke brukes. Prøv igjen, eller velg et annet.',
     unavailable: 'Kvitteringen ligger ikke på denne telefonen ennå. Koble til internett for å hente den.',

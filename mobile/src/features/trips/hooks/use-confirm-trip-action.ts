@@ -1,10 +1,8 @@
 import type { Trip } from '@veilogg/domain/records';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../../components/ui';
+import { type Confirmation, useConfirm } from '../../../components/ui';
 import { useAccount } from '../../../providers/account-context';
 import { countClaimedTrips } from '../services/claim.queries';
-
-type Confirmation = Parameters<ReturnType<typeof useConfirm>>[0];
 
 /** For a change of `trips` that always asks: one dialog, which also says so if a sent report holds one of them. */
 export function useConfirmTripAction(): (trips: Trip[], confirmation: Confirmation) => Promise<boolean> {

@@ -1,6 +1,6 @@
 import { isDeepEqual } from '@veilogg/domain/records';
 import type { FormSubmission, ValidationIssue } from '@veilogg/domain/validation';
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { type DefaultValues, type FieldValues, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useValidatedForm } from '../../../components/ui';
 
@@ -35,6 +35,12 @@ export function useRecordForm<Values extends FieldValues>(options: RecordFormOpt
     const rebasedValues = rebaseValues({ initialValues, values: form.getValues() }, storedValues);
     form.reset(rebasedValues, { keepErrors: true, keepIsSubmitted: true });
   });
+
+  // react-hook-form revalidates only the changed field, but an error can depend on another, as the end time's does.
+  const { isSubmitted } = form.formState;
+  useEffect(() => {
+    if (isSubmitted) void form.trigger();
+  }, [form, isSubmitted, values]);
 
   return { form, submission: { initialValues: storedValues, values }, isEdited: !isDeepEqual(values, storedValues) };
 }

@@ -76,20 +76,10 @@ export const en = {
   },
   amount: {
     allowance: 'Allowance',
-    terms: {
-      distance: '{{distance}} × {{rate}}',
-      passenger: '+ {{distance}} × {{rate}} for passengers',
-      trailer: '+ {{distance}} × {{rate}} for the trailer',
-      forestRoad: '+ {{distance}} × {{rate}} for forest roads',
-    },
     private: '{{distance}} of private driving, not claimed',
     withExpenses: 'With expenses',
   },
   warnings: {
-    weak_signal: 'The GPS signal was weak, so the distance may be too short.',
-    missing_start: 'There was no GPS signal at the start, so some distance may be missing.',
-    missing_end: 'There was no GPS signal at the end, so some distance may be missing.',
-    estimated: '{{distance}} had no GPS signal and is estimated as a straight line.',
     correctDistance: 'Correct the distance',
     overlapTitle: 'Overlaps another trip',
     overlap: '{{times}}, {{route}}. Check that the same drive is not logged twice.',
@@ -99,7 +89,11 @@ export const en = {
   },
   route: {
     title: 'Route',
+    addressPlaceholder: 'Address or favourite',
     saveAsFavourite: 'Save as favourite',
+  },
+  details: {
+    title: 'Details',
     notePlaceholder: 'Such as the reason for a detour',
     deletedVehicle: 'Deleted vehicle',
   },
@@ -130,6 +124,7 @@ export const en = {
   },
   actions: {
     title: 'More',
+    openReport: 'Open the report',
     return: 'Add the return trip',
     repeat: 'Repeat this trip',
     mergePrevious: 'Merge with previous trip',
@@ -150,6 +145,7 @@ export const en = {
     firstPart: 'First trip',
     secondPart: 'Second trip',
     time: 'Split at {{time}}',
+    moveExpenses: 'Move to the second trip',
     submit: 'Split here',
     done: 'Trip split in two',
   },

@@ -78,20 +78,10 @@ export const nb: typeof en = {
   },
   amount: {
     allowance: 'Kjøregodtgjørelse',
-    terms: {
-      distance: '{{distance}} × {{rate}}',
-      passenger: '+ {{distance}} × {{rate}} for passasjerer',
-      trailer: '+ {{distance}} × {{rate}} for tilhenger',
-      forestRoad: '+ {{distance}} × {{rate}} for skogsvei',
-    },
     private: '{{distance}} privat kjøring, uten godtgjørelse',
     withExpenses: 'Med utlegg',
   },
   warnings: {
-    weak_signal: 'GPS-signalet var svakt, så avstanden kan være for kort.',
-    missing_start: 'GPS-signalet manglet i starten, så avstanden kan være for kort.',
-    missing_end: 'GPS-signalet manglet på slutten, så avstanden kan være for kort.',
-    estimated: '{{distance}} var uten GPS-signal og er anslått i rett linje.',
     correctDistance: 'Rett avstanden',
     overlapTitle: 'Overlapper med en annen tur',
     overlap: '{{times}}, {{route}}. Sjekk at samme kjøring ikke er ført to ganger.',
@@ -101,7 +91,11 @@ export const nb: typeof en = {
   },
   route: {
     title: 'Rute',
+    addressPlaceholder: 'Adresse eller favoritt',
     saveAsFavourite: 'Lagre som favoritt',
+  },
+  details: {
+    title: 'Detaljer',
     notePlaceholder: 'For eksempel grunnen til en omvei',
     deletedVehicle: 'Slettet kjøretøy',
   },
@@ -132,6 +126,7 @@ export const nb: typeof en = {
   },
   actions: {
     title: 'Mer',
+    openReport: 'Åpne rapporten',
     return: 'Legg til returen',
     repeat: 'Gjenta denne turen',
     mergePrevious: 'Slå sammen med forrige',
@@ -152,6 +147,7 @@ export const nb: typeof en = {
     firstPart: 'Første tur',
     secondPart: 'Andre tur',
     time: 'Deles kl. {{time}}',
+    moveExpenses: 'Flytt til den andre turen',
     submit: 'Del her',
     done: 'Turen er delt i to',
   },

@@ -13,7 +13,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
     <QueryScreen title={t('form.title')} query={aggregateQuery}>
       {(aggregate) => (
         <QueryScreen title={t('form.title')} query={rateTablesQuery}>
-          {(rateTables) => <TripForm key={aggregate.trip.id} aggregate={aggregate} rateTables={rateTables} />}
+          {(rateTables) => <TripForm key={aggregate.trip.id} aggregate={aggregate} isStored rateTables={rateTables} />}
         </QueryScreen>
       )}
     </QueryScreen>

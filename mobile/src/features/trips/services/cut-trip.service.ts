@@ -1,5 +1,5 @@
 import type { Trip } from '@veilogg/domain/records';
-import { listCutPoints, splitTrip, trimTrip } from '@veilogg/domain/trips';
+import { type CutPoint, listCutPoints, splitTrip, trimTrip } from '@veilogg/domain/trips';
 import { v4 as createUuid } from 'uuid';
 import { commitChanges } from '../../../database/commit-changes';
 import { getRateTables, listRecords } from '../../../database/record.queries';
@@ -11,11 +11,13 @@ const CUT_RULES = { split: splitTrip, trim: trimTrip };
 
 export type CutMode = keyof typeof CUT_RULES;
 
-export async function cutTrip(
-  account: Account,
-  trip: Trip,
-  { mode, pointIndex }: { mode: CutMode; pointIndex: number },
-): Promise<void> {
+export interface CutChoice {
+  cut: CutPoint;
+  movedExpenseIds: string[];
+}
+
+export async function cutTrip(account: Account, trip: Trip, mode: CutMode, choice: CutChoice): Promise<void> {
+  const { pointIndex } = choice.cut;
   const points = await loadTrack(account, trip);
   await commitChanges(account, async (transaction) => {
     const aggregate = await getTripWithSameTrack(transaction, trip);
@@ -23,6 +25,6 @@ export async function cutTrip(
     if (!cut) throw new Error(`Trip ${trip.id} has no cut point with pointIndex ${pointIndex}.`);
     const favourites = await listRecords(transaction, 'favourite');
     const rateTables = await getRateTables(transaction);
-    return CUT_RULES[mode]({ aggregate, points, cut, favourites, rateTables, createId: createUuid });
+    return CUT_RULES[mode]({ ...choice, aggregate, points, cut, favourites, rateTables, createId: createUuid });
   });
 }

@@ -1,6 +1,6 @@
 import { toInstant, toOsloTime } from '@veilogg/domain/format';
 import type { TrackPoint, TripAggregate } from '@veilogg/domain/records';
-import { getDefaultCutIndex, isAfterPoint, listCutPoints, listCutSteps } from '@veilogg/domain/trips';
+import { getDefaultCutIndex, listCutPoints, listCutSteps, listLaterExpenses } from '@veilogg/domain/trips';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +10,7 @@ import { useCutTrip } from '../../hooks/use-cut-trip';
 import type { CutMode } from '../../services/cut-trip.service';
 import { CutPartCard } from './CutPartCard';
 import { CutSlider, VisitChips } from './CutSlider';
+import { MovedExpensePicker } from './MovedExpensePicker';
 
 interface CutEditorProps {
   aggregate: TripAggregate;
@@ -22,6 +23,7 @@ export function CutEditor({ aggregate, points, mode }: CutEditorProps): ReactEle
   const { mutate: cutTrip, isPending } = useCutTrip(aggregate.trip, mode);
   const steps = useMemo(() => listCutSteps(listCutPoints(aggregate, points)), [aggregate, points]);
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const [movedExpenseIds, setMovedExpenseIds] = useState<string[]>([]);
   const stepIndex = Math.min(chosenIndex ?? getDefaultCutIndex(steps), steps.length - 1);
   const cut = steps[stepIndex];
 
@@ -33,11 +35,13 @@ export function CutEditor({ aggregate, points, mode }: CutEditorProps): ReactEle
     );
   }
 
-  const laterExpenseCount = aggregate.expenses.filter((expense) => isAfterPoint(expense, cut.point)).length;
+  const laterExpenseCount = listLaterExpenses({ aggregate, cut, movedExpenseIds }).length;
   return (
     <Screen
       title={t(`${mode}.title`)}
-      footer={<Button label={t(`${mode}.submit`)} isLoading={isPending} onPress={() => cutTrip(cut)} />}
+      footer={
+        <Button label={t(`${mode}.submit`)} isLoading={isPending} onPress={() => cutTrip({ cut, movedExpenseIds })} />
+      }
     >
       <RouteMap points={points} markers={[{ ...cut.point, kind: 'current' }]} style={styles.map} />
       <Row isWrapping align="stretch">
@@ -60,6 +64,9 @@ export function CutEditor({ aggregate, points, mode }: CutEditorProps): ReactEle
         <CutSlider steps={steps} stepIndex={stepIndex} onChange={setChosenIndex} />
         <VisitChips steps={steps} stepIndex={stepIndex} onChange={setChosenIndex} />
       </Card>
+      {mode === 'split' && (
+        <MovedExpensePicker expenses={aggregate.expenses} movedIds={movedExpenseIds} onChange={setMovedExpenseIds} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { computeLogbookTotals, getTripRate, listAllowanceTerms, type RateTables } from '@veilogg/domain/allowance';
 import type { Expense, Trip } from '@veilogg/domain/records';
-import type { TripStatus } from '@veilogg/domain/trips';
+import { describeAllowanceTerm, type TripStatus } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ interface AmountCardProps {
 
 export function AmountCard({ trip, expenses, rateTables, status }: AmountCardProps): ReactElement {
   const { t } = useTranslation('trips');
-  const { formatKm, formatNok } = useFormat();
+  const { language, formatKm, formatNok } = useFormat();
   const terms = listAllowanceTerms(trip, getTripRate(trip, rateTables));
   const { expensesNok, totalNok } = computeLogbookTotals([trip], expenses);
   return (
@@ -32,9 +32,9 @@ export function AmountCard({ trip, expenses, rateTables, status }: AmountCardPro
         <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {formatNok(trip.amountNok)}
         </AppText>
-        {terms.map(({ kind, distanceKm, perKmNok }) => (
-          <AppText key={kind} color="secondary">
-            {t(`amount.terms.${kind}`, { distance: formatKm(distanceKm), rate: formatNok(perKmNok) })}
+        {terms.map((term) => (
+          <AppText key={term.kind} color="secondary">
+            {describeAllowanceTerm(term, language)}
           </AppText>
         ))}
         {trip.type === 'private' && (

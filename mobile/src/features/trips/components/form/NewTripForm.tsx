@@ -13,7 +13,13 @@ export function NewTripForm({ createTrip }: { createTrip: (id: string) => Trip }
   const { data: storedAggregate } = useTripAggregate(unsavedAggregate.trip.id);
   return (
     <QueryScreen title={t('form.newTitle')} query={useRateTables()}>
-      {(rateTables) => <TripForm aggregate={storedAggregate ?? unsavedAggregate} rateTables={rateTables} />}
+      {(rateTables) => (
+        <TripForm
+          aggregate={storedAggregate ?? unsavedAggregate}
+          isStored={Boolean(storedAggregate)}
+          rateTables={rateTables}
+        />
+      )}
     </QueryScreen>
   );
 }

@@ -1,24 +1,15 @@
 import type { CalendarDate, Trip } from '@veilogg/domain/records';
-import { getEndPlace, shiftEndDate, type TripFormValues } from '@veilogg/domain/trips';
+import { formatAddress, getEndPlace, shiftEndDate, type TripFormValues } from '@veilogg/domain/trips';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Card,
-  DateTimeField,
-  DateTimeInput,
-  Row,
-  Section,
-  TextField,
-  useField,
-} from '../../../../components/ui';
+import { Button, Card, DateTimeField, DateTimeInput, Row, Section, useField } from '../../../../components/ui';
 import { useRecords } from '../../../../database/hooks/use-records';
+import { useLanguage } from '../../../../i18n/use-format';
 import { AddressField } from '../../../favourites/components/AddressField';
 import { useSaveAsFavourite } from '../../hooks/use-save-as-favourite';
 import { TimelineStop } from './TimelineStop';
-import { VehicleField } from './VehicleField';
 import { VisitStop } from './VisitStop';
 
 function DateTimeRow({ dateInput, timeInput }: { dateInput: ReactNode; timeInput: ReactNode }): ReactElement {
@@ -36,6 +27,8 @@ export function RouteSection({ trip }: { trip: Trip }): ReactElement {
   const { ref, ...startDateField } = useField({ control, name: 'startDate' });
   const { data: favourites } = useRecords('favourite');
   const saveEndAsFavourite = useSaveAsFavourite(getEndPlace(trip), trip.purpose);
+  const language = useLanguage();
+  const addressPlaceholder = trip.gpsDistanceKm === null ? t('route.addressPlaceholder') : formatAddress('', language);
 
   function moveToDate(startDate: CalendarDate): void {
     setValue('endDate', shiftEndDate(getValues(), startDate));
@@ -44,67 +37,70 @@ export function RouteSection({ trip }: { trip: Trip }): ReactElement {
 
   return (
     <Section title={t('route.title')}>
-      <Card>
-        <View>
-          <TimelineStop kind="start">
-            <AddressField control={control} name="start" label={t('fields.start')} favourites={favourites} />
-            <DateTimeRow
-              dateInput={
-                <DateTimeInput
-                  {...startDateField}
-                  mode="date"
-                  label={t('fields.startDate')}
-                  isLabelHidden
-                  onChange={moveToDate}
-                />
-              }
-              timeInput={
-                <DateTimeField
-                  control={control}
-                  name="startTime"
-                  mode="time"
-                  label={t('fields.startTime')}
-                  isLabelHidden
-                />
-              }
-            />
-          </TimelineStop>
-          {trip.visits.map((visit) => (
-            <VisitStop key={visit.arrivedAt} visit={visit} purpose={trip.purpose} />
-          ))}
-          <TimelineStop kind="end">
-            <AddressField control={control} name="end" label={t('fields.end')} favourites={favourites} />
-            <DateTimeRow
-              dateInput={
-                <DateTimeField control={control} name="endDate" mode="date" label={t('fields.endDate')} isLabelHidden />
-              }
-              timeInput={
-                <DateTimeField control={control} name="endTime" mode="time" label={t('fields.endTime')} isLabelHidden />
-              }
-            />
-            {saveEndAsFavourite && (
-              <Button
-                variant="text"
-                icon="star-outline"
-                label={t('route.saveAsFavourite')}
-                onPress={saveEndAsFavourite}
+      <Card style={styles.timeline}>
+        <TimelineStop kind="start">
+          <AddressField
+            control={control}
+            name="start"
+            label={t('fields.start')}
+            placeholder={addressPlaceholder}
+            favourites={favourites}
+          />
+          <DateTimeRow
+            dateInput={
+              <DateTimeInput
+                {...startDateField}
+                mode="date"
+                label={t('fields.startDate')}
+                isLabelHidden
+                onChange={moveToDate}
               />
-            )}
-          </TimelineStop>
-        </View>
-        <TextField
-          control={control}
-          name="routeNote"
-          label={t('fields.routeNote')}
-          placeholder={t('route.notePlaceholder')}
-          multiline
-        />
-        <VehicleField />
+            }
+            timeInput={
+              <DateTimeField
+                control={control}
+                name="startTime"
+                mode="time"
+                label={t('fields.startTime')}
+                isLabelHidden
+              />
+            }
+          />
+        </TimelineStop>
+        {trip.visits.map((visit) => (
+          <VisitStop key={visit.arrivedAt} visit={visit} purpose={trip.purpose} />
+        ))}
+        <TimelineStop kind="end">
+          <AddressField
+            control={control}
+            name="end"
+            label={t('fields.end')}
+            placeholder={addressPlaceholder}
+            favourites={favourites}
+          />
+          <DateTimeRow
+            dateInput={
+              <DateTimeField control={control} name="endDate" mode="date" label={t('fields.endDate')} isLabelHidden />
+            }
+            timeInput={
+              <DateTimeField control={control} name="endTime" mode="time" label={t('fields.endTime')} isLabelHidden />
+            }
+          />
+          {saveEndAsFavourite && (
+            <Button
+              variant="text"
+              icon="star-outline"
+              label={t('route.saveAsFavourite')}
+              onPress={saveEndAsFavourite}
+            />
+          )}
+        </TimelineStop>
       </Card>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
+  timeline: { gap: 0 },
   input: { flexGrow: 1, maxWidth: '100%' },
 });

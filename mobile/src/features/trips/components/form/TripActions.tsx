@@ -28,6 +28,7 @@ export function TripActions({ trip, runAfterSave, leaveScreen }: TripActionsProp
   const { mutate: mergeTrips } = useMergeTrips((tripId) =>
     leaveScreen(() => navigation.replace('TripDetail', { tripId })),
   );
+  const { reportId } = trip;
   const hasTrack = trip.trackVersion !== null;
 
   function copyTrip(mode: 'repeat' | 'return'): void {
@@ -45,6 +46,13 @@ export function TripActions({ trip, runAfterSave, leaveScreen }: TripActionsProp
   return (
     <Section title={t('actions.title')}>
       <ListCard>
+        {reportId !== null && (
+          <ListRow
+            icon="document-text-outline"
+            title={t('actions.openReport')}
+            onPress={() => navigation.navigate('ReportDetail', { reportId })}
+          />
+        )}
         <ListRow icon="return-down-back-outline" title={t('actions.return')} onPress={() => copyTrip('return')} />
         <ListRow icon="repeat-outline" title={t('actions.repeat')} onPress={() => copyTrip('repeat')} />
         {hasTrack && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RateTables } from '@veilogg/domain/allowance';
-import { type TripAggregate, UNSAVED } from '@veilogg/domain/records';
+import type { TripAggregate } from '@veilogg/domain/records';
 import { getTripStatus } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -10,6 +10,7 @@ import { ExpenseList } from '../../../expenses/components/ExpenseList';
 import { SuggestionsPanel } from '../../../suggestions/components/SuggestionsPanel';
 import { useTripForm } from '../../hooks/use-trip-form';
 import { AmountCard } from './AmountCard';
+import { DetailsSection } from './DetailsSection';
 import { DistanceSection } from './DistanceSection';
 import { PassengerSection } from './PassengerSection';
 import { PurposeCard } from './PurposeCard';
@@ -20,18 +21,18 @@ import { TripMap } from './TripMap';
 import { TripWarnings } from './TripWarnings';
 
 interface TripFormProps {
-  /** The latest stored version, or a trip that is not saved yet. */
+  /** The latest stored version if `isStored`, else a new trip. */
   aggregate: TripAggregate;
+  isStored: boolean;
   rateTables: RateTables;
 }
 
-export function TripForm({ aggregate, rateTables }: TripFormProps): ReactElement {
+export function TripForm({ aggregate, isStored, rateTables }: TripFormProps): ReactElement {
   const { t } = useTranslation('trips');
   const navigation = useNavigation();
   const { trip, expenses } = aggregate;
   const { form, editedTrip, isEdited, isSaving, saveTrip } = useTripForm(trip, rateTables);
   const { leaveScreen } = useDiscardGuard(isEdited);
-  const isStored = trip.updatedAt !== UNSAVED;
 
   function openExpenseEditor(expenseId?: string): void {
     navigation.navigate('ExpenseEditor', { tripId: trip.id, expenseId });
@@ -64,6 +65,7 @@ export function TripForm({ aggregate, rateTables }: TripFormProps): ReactElement
           onAdd={() => (isStored ? openExpenseEditor() : saveTrip(openExpenseEditor))}
         />
         {trip.gpsDistanceKm !== null && <DistanceSection trip={editedTrip} />}
+        <DetailsSection />
         {isStored && (
           <TripActions
             trip={editedTrip}

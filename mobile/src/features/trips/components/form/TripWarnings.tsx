@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Trip } from '@veilogg/domain/records';
-import { findOverlappingTrips, formatRoute, formatTripTimes, type TripFormValues } from '@veilogg/domain/trips';
-import { isDistanceOverridden } from '@veilogg/domain/validation';
+import {
+  describeSignalProblems,
+  findOverlappingTrips,
+  formatRoute,
+  formatTripTimes,
+  type TripFormValues,
+} from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/ui';
-import { useFormat } from '../../../../i18n/use-format';
+import { useLanguage } from '../../../../i18n/use-format';
 import type { StackNavigation } from '../../../../navigation/navigation.types';
 import { useFailedTripIds } from '../../../sync/hooks/use-failed-trip-ids';
 import { useSurroundingTrips } from '../../hooks/use-surrounding-trips';
@@ -20,27 +25,18 @@ function SyncWarning({ trip }: { trip: Trip }): ReactElement | null {
   return <Banner tone="error" message={t('warnings.syncFailed')} action={action} />;
 }
 
-/** An override answers the warning, so it is shown only for a measured distance. */
 function SignalWarning({ trip }: { trip: Trip }): ReactElement | null {
   const { t } = useTranslation('trips');
-  const { formatKm } = useFormat();
   const { setFocus } = useFormContext<TripFormValues>();
-  const messages = trip.signalWarnings.map((warning) => t(`warnings.${warning}`));
-  if (trip.estimatedKm > 0) messages.push(t('warnings.estimated', { distance: formatKm(trip.estimatedKm) }));
-  if (messages.length === 0 || isDistanceOverridden(trip)) return null;
+  const message = describeSignalProblems(trip, useLanguage());
+  if (message === '') return null;
   const action = { label: t('warnings.correctDistance'), onPress: () => setFocus('distanceKm') };
-  return (
-    <Banner
-      tone={trip.signalWarnings.length > 0 ? 'warning' : 'neutral'}
-      message={messages.join(' ')}
-      action={action}
-    />
-  );
+  return <Banner tone={trip.signalWarnings.length > 0 ? 'warning' : 'neutral'} message={message} action={action} />;
 }
 
 function OverlapWarning({ trip }: { trip: Trip }): ReactElement | null {
   const { t } = useTranslation('trips');
-  const { language } = useFormat();
+  const language = useLanguage();
   const navigation = useNavigation<StackNavigation>();
   const { data: surroundingTrips = [] } = useSurroundingTrips(trip);
   const [otherTrip] = findOverlappingTrips(trip, surroundingTrips);
