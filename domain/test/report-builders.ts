@@ -1,4 +1,4 @@
-import type { Report, Trip } from '../src/records';
+import { type Report, type TaggedRecord, tagRecords, type Trip } from '../src/records';
 import {
   type ClaimOptions,
   generateReport,
@@ -87,4 +87,16 @@ export function editTrip(source: ReportSource, index: number, changes: Partial<T
     tripIndex === index ? { ...trip, state: 'complete', ...changes } : trip,
   );
   return { ...source, trips };
+}
+
+/** Lists the records of `source` for a store or a server. Its profile's id must be the user's. */
+export function tagSourceRecords(source: ReportSource): TaggedRecord[] {
+  return [
+    ...tagRecords('profile', source.profile ? [source.profile] : []),
+    ...tagRecords('vehicle', source.vehicles),
+    ...tagRecords('recipient', source.recipients),
+    ...tagRecords('trip', source.trips),
+    ...tagRecords('expense', source.expenses),
+    ...tagRecords('report', source.reports),
+  ];
 }

@@ -1,3 +1,4 @@
+export * from './default-recipient';
 export {
   type LineChange,
   listNumberedLines,
@@ -13,7 +14,7 @@ export * from './generate-report';
 export { renderReportHtml } from './html/report-html';
 export * from './payroll-summary';
 export * from './record-delivery';
-export type { ReportIssue } from './report-issues';
+export { isReceiptRequired, type ReportIssue } from './report-issues';
 export * from './report-messages';
 export {
   canGenerateReport,

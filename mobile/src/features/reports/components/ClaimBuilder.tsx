@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { findLastRecipientId } from '@veilogg/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, EmptyState, IconButton, Row, Screen } from '../../../components/ui';
@@ -41,8 +42,8 @@ export function ClaimBuilder({ periodSource, selection, onSelect }: ClaimBuilder
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { data: reportItems = [] } = useReportItems();
-  const lastClaim = reportItems.find(({ header }) => header.kind === 'claim');
-  const { preview, choices, updateChoices } = useClaimPreview(periodSource, lastClaim?.header.recipientId ?? null);
+  const lastRecipientId = findLastRecipientId(reportItems.map((item) => item.header));
+  const { preview, choices, updateChoices } = useClaimPreview(periodSource, lastRecipientId);
   const { source } = periodSource;
   const hasClaimableTrips = preview.claimableLines.length > 0;
 

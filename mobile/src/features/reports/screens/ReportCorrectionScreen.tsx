@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { previewCorrection, REPORT_TEXTS } from '@veilogg/domain/reports';
+import { previewCorrection, REPORT_TEXTS, resolveRecipientId } from '@veilogg/domain/reports';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryScreen, Row, Screen } from '../../../components/ui';
@@ -11,7 +11,6 @@ import { LineSection } from '../components/LineSections';
 import { PayrollSection } from '../components/PayrollSection';
 import { RecipientChip } from '../components/RecipientSheet';
 import { TotalsCard } from '../components/TotalsCard';
-import { resolveRecipientId } from '../hooks/use-claim-preview';
 import { useReportDetail } from '../hooks/use-report-queries';
 import type { ReportDetail } from '../services/report.queries';
 

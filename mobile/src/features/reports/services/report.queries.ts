@@ -1,7 +1,6 @@
 import { addMonths, getMonthPeriod, getPeriodBounds, toOsloDate } from '@veilogg/domain/format';
 import type { CalendarMonth, Period, Report, ReportHeader } from '@veilogg/domain/records';
 import {
-  findCoveredTrips,
   getOriginalId,
   getReportPeriod,
   getReportState,
@@ -135,15 +134,4 @@ export async function findReportDetail(
     isRelatedReport: (header) => header.id === originalId || header.originalReportId === originalId,
   });
   return { report, state: getReportState(report, source.queuedReportIds), source };
-}
-
-/** Lists the trips of the claims that the recipient has or may have, and that have not yet set `reportId`. */
-export async function listHeldTrips(database: Database): Promise<{ tripId: string; reportId: string }[]> {
-  const heldTrips: { tripId: string; reportId: string }[] = [];
-  for (const report of await readReports(database)) {
-    if (report.kind !== 'claim') continue;
-    const coveredTrips = findCoveredTrips(report, await listRecords(database, 'trip', matchReportTrips(report)));
-    heldTrips.push(...coveredTrips.map((trip) => ({ tripId: trip.id, reportId: report.id })));
-  }
-  return heldTrips;
 }
