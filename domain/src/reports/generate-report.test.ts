@@ -41,6 +41,14 @@ describe('resolvePushedReport', () => {
     expect(resolvePushedReport({ ...buildClaim(), isDiscarded: true }, claim)).toEqual({ ...claim, isDiscarded: true });
   });
 
+  it.each([true, false])('discards an uncertain delivery only if the client has seen it: %s', (isDeliveryUncertain) => {
+    const pushedReport = { ...claim, isDiscarded: true, isDeliveryUncertain };
+
+    expect(resolvePushedReport(pushedReport, { ...claim, isDeliveryUncertain: true }).isDiscarded).toBe(
+      isDeliveryUncertain,
+    );
+  });
+
   it('does not discard a sent report', () => {
     expect(resolvePushedReport({ ...claim, isDiscarded: true }, { ...claim, status: 'sent' }).isDiscarded).toBe(false);
   });

@@ -36,6 +36,9 @@ export function createGeneratedReport(fields: ClientReportFields): Report {
 /** Returns what the server stores for a pushed report. A stored report is frozen, but can be discarded until sent. */
 export function resolvePushedReport(pushedReport: Report, storedReport: Report | undefined): Report {
   if (!storedReport) return createGeneratedReport(pushedReport);
-  const isDiscarded = pushedReport.isDiscarded && storedReport.status !== 'sent';
+  // A device that has not seen an uncertain delivery has not asked the driver about it.
+  const hasUnseenDelivery = storedReport.isDeliveryUncertain && !pushedReport.isDeliveryUncertain;
+  const isDiscarded =
+    storedReport.status === 'sent' || hasUnseenDelivery ? storedReport.isDiscarded : pushedReport.isDiscarded;
   return { ...storedReport, updatedAt: pushedReport.updatedAt, isDiscarded };
 }

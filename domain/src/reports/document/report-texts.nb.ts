@@ -59,7 +59,7 @@ export const NORWEGIAN_TEXTS = {
     route: 'Reiserute',
     purpose: 'Formål',
     passengers: 'Passasjerer',
-    supplements: 'Passasjerer og tillegg',
+    supplements: 'Passasjer, tillegg',
     km: 'Km',
     gpsKm: 'GPS-km',
     ferryKm: 'Ferje-km',

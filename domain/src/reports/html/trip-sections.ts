@@ -13,9 +13,9 @@ function listTripColumns(language: Language): Column[] {
   return [
     { title: columns.number, widthPx: 42 },
     { title: columns.dateAndTime, widthPx: 84 },
-    { title: columns.route, widthPx: 294 },
-    { title: columns.purpose, widthPx: 172 },
-    { title: columns.supplements, widthPx: 136 },
+    { title: columns.route, widthPx: 318 },
+    { title: columns.purpose, widthPx: 162 },
+    { title: columns.supplements, widthPx: 122 },
     { title: columns.km, widthPx: 54, isNumeric: true },
     { title: columns.rate, widthPx: 42, isNumeric: true },
     { title: columns.allowance, widthPx: 78, isNumeric: true },
