@@ -5,19 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Card, Chip, EmptyState, IconButton, Row, Screen } from '../../../components/ui';
 import { useClaimPreview } from '../hooks/use-claim-preview';
 import { type PeriodSource, useReportItems } from '../hooks/use-report-queries';
-import type { ReportListItem } from '../services/report.queries';
 import { GenerateButton } from './GenerateButton';
-import { IssueSections } from './IssueSections';
+import { IssueSection } from './IssueSection';
 import { ClaimableLineSection, PrivateLineSection } from './LineSections';
 import { PayrollSection } from './PayrollSection';
 import { PeriodPicker, type PeriodSelection, selectMonth } from './PeriodPicker';
 import { RecipientChip } from './RecipientSheet';
 import { ReportListSection } from './ReportListSection';
 import { TotalsCard } from './TotalsCard';
-
-function needsAction({ state }: ReportListItem): boolean {
-  return state === 'generated' || state === 'uncertain' || state === 'changed';
-}
 
 function NothingToClaim({ claimedTripCount }: { claimedTripCount: number }): ReactElement {
   const { t } = useTranslation('reports');
@@ -85,11 +80,12 @@ export function ClaimBuilder({ periodSource, selection, onSelect }: ClaimBuilder
           onPress={() => updateChoices({ includePrivate: !choices.includePrivate })}
         />
       </Row>
-      <ReportListSection title={t('openReports')} items={reportItems.filter(needsAction)} />
-      <IssueSections preview={preview} />
+      <ReportListSection title={t('openReports')} items={reportItems.filter((item) => item.needsAction)} />
+      <IssueSection kind="blockers" preview={preview} />
+      {hasClaimableTrips && <TotalsCard label={t('totals.toClaim')} changes={preview} />}
+      <IssueSection kind="warnings" preview={preview} />
       {hasClaimableTrips ? (
         <>
-          <TotalsCard label={t('totals.toClaim')} changes={preview} />
           <PayrollSection changes={preview} />
           <ClaimableLineSection
             lines={preview.claimableLines}
@@ -102,7 +98,7 @@ export function ClaimBuilder({ periodSource, selection, onSelect }: ClaimBuilder
         <NothingToClaim claimedTripCount={preview.claimedTripCount} />
       )}
       <PrivateLineSection lines={preview.privateLines} />
-      <ReportListSection title={t('pastReports')} items={reportItems.filter((item) => !needsAction(item))} />
+      <ReportListSection title={t('pastReports')} items={reportItems.filter((item) => !item.needsAction)} />
     </Screen>
   );
 }

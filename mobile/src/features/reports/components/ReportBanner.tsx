@@ -3,27 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
-import { useDescribeError } from '../hooks/use-describe-error';
-import { ReportError } from '../services/report-error';
 
 interface ReportBannerProps {
   state: ReportState;
   refusal: SendRefusal | null;
-  /** Why the latest attempt to share or send failed. */
-  error: Error | null;
 }
 
 /** Shows the one message that tells the driver what to do next. */
-export function ReportBanner({ state, refusal, error }: ReportBannerProps): ReactElement | null {
+export function ReportBanner({ state, refusal }: ReportBannerProps): ReactElement | null {
   const { t } = useTranslation('reports');
   const language = useLanguage();
-  const describeError = useDescribeError();
-  const isAnsweredByPull = state === 'sent' && error instanceof ReportError && error.code === 'noAnswer';
-
   if (state === 'uncertain')
     return <Banner tone="warning" message={describeSendError('delivery_uncertain', language)} />;
   if (refusal) return <Banner tone="warning" message={describeSendError(refusal, language)} />;
-  if (error && !isAnsweredByPull) return <Banner tone="error" message={describeError(error)} />;
   if (state === 'changed') return <Banner tone="warning" message={t('detail.changed')} />;
   return state === 'queued' ? <Banner message={t('detail.queued')} /> : null;
 }

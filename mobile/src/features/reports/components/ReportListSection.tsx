@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Column, Icon, Row, Section, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 import { SPACING } from '../../../theme';
-import type { ReportListItem } from '../services/report.queries';
+import type { ReportListItem } from '../services/report-list.queries';
 import { ExpandableList } from './ExpandableList';
 import { ReportStateBadge } from './ReportStateBadge';
 

@@ -79,6 +79,7 @@ export function YearChart({ months, series }: { months: YearOverview['months']; 
           xAxisColor={colors.border}
           rulesColor={colors.border}
           rulesType="solid"
+          animationDuration={0}
           disablePress
           disableScroll
         />

@@ -1,18 +1,29 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReportFileFormat } from '@veilogg/domain/reports';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast, useConfirm } from '../../../components/ui';
 import { useAccount } from '../../../providers/account-context';
 import { mailThroughServer, openMailComposer, queueDelivery, shareReportFile } from '../services/delivery.service';
 import type { ReportDetail } from '../services/report.queries';
+import { useDescribeError } from './use-describe-error';
 
 /** A file format opens the share sheet with that file. `alreadySent` only asks whether the recipient has the report. */
 export type DeliveryMethod = 'server' | 'composer' | 'alreadySent' | ReportFileFormat;
 
-export function useDeliverReport({ report, state }: ReportDetail): UseMutationResult<void, Error, DeliveryMethod> {
+interface Delivery {
+  deliverReport: (method: DeliveryMethod) => void;
+  isPending: boolean;
+  /** Why the latest attempt failed. Null once a sync has changed the report's state, as after a lost reply. */
+  errorMessage: string | null;
+}
+
+export function useDeliverReport({ report, state }: ReportDetail): Delivery {
   const { t } = useTranslation('reports');
   const account = useAccount();
   const confirm = useConfirm();
+  const describeError = useDescribeError();
+  const [attemptedState, setAttemptedState] = useState(state);
   const name = report.recipientName;
 
   /** Neither the share sheet nor Android's composer tells whether anything was sent. */
@@ -38,7 +49,7 @@ export function useDeliverReport({ report, state }: ReportDetail): UseMutationRe
     showToast({ message: t('send.success', { name }) });
   }
 
-  return useMutation({
+  const { mutate, isPending, error } = useMutation({
     async mutationFn(method: DeliveryMethod) {
       if (method === 'server') return sendThroughServer();
       if (method === 'composer' && (await openMailComposer(account, report)) === 'cancelled') return;
@@ -46,4 +57,12 @@ export function useDeliverReport({ report, state }: ReportDetail): UseMutationRe
       await confirmDelivery();
     },
   });
+
+  function deliverReport(method: DeliveryMethod): void {
+    // Android throws when a second share sheet opens over the first.
+    if (isPending) return;
+    setAttemptedState(state);
+    mutate(method);
+  }
+  return { deliverReport, isPending, errorMessage: error && state === attemptedState ? describeError(error) : null };
 }

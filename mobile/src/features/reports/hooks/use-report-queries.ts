@@ -6,14 +6,8 @@ import { useLocalQuery } from '../../../database/hooks/use-local-query';
 import { getNow } from '../../../platform/clock/get-now';
 import { useAccount } from '../../../providers/account-context';
 import { useServices } from '../../../providers/services-context';
-import {
-  findMonthToReport,
-  findReportDetail,
-  listReportItems,
-  readPeriodSource,
-  type ReportDetail,
-  type ReportListItem,
-} from '../services/report.queries';
+import { listReportItems, type ReportListItem } from '../services/report-list.queries';
+import { findMonthToReport, findReportDetail, readPeriodSource, type ReportDetail } from '../services/report.queries';
 
 export interface PeriodSource {
   period: Period;
@@ -36,7 +30,8 @@ export function usePeriodSource(period: Period): UseQueryResult<PeriodSource> {
 }
 
 export function useReportItems(): UseQueryResult<ReportListItem[]> {
-  return useLocalQuery(['reportItems'], listReportItems);
+  const account = useAccount();
+  return useLocalQuery(['reportItems'], (database) => listReportItems(database, account));
 }
 
 export function useReportDetail(reportId: string): UseQueryResult<ReportDetail | null> {

@@ -6,7 +6,7 @@ import { EmptyState, QueryScreen, Row, Screen } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
 import type { ScreenProps, StackNavigation } from '../../../navigation/navigation.types';
 import { GenerateButton } from '../components/GenerateButton';
-import { IssueSections } from '../components/IssueSections';
+import { IssueSection } from '../components/IssueSection';
 import { LineSection } from '../components/LineSections';
 import { PayrollSection } from '../components/PayrollSection';
 import { RecipientChip } from '../components/RecipientSheet';
@@ -54,11 +54,12 @@ function CorrectionPreview({ detail: { report: claim, source } }: { detail: Repo
           onPick={({ id }) => setRecipientId(id)}
         />
       </Row>
-      <IssueSections preview={preview} />
+      <IssueSection kind="blockers" preview={preview} />
       <TotalsCard
         label={preview.totals.totalNok < 0 ? texts.differenceToRepay : texts.differenceToPay}
         changes={preview}
       />
+      <IssueSection kind="warnings" preview={preview} />
       <LineSection changes={preview} isCorrection />
       <PayrollSection changes={preview} />
     </Screen>

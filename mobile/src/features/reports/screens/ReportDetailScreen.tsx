@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { findSendRefusal, getTotalLabel, isCorrection } from '@veilogg/domain/reports';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, QueryScreen, Screen } from '../../../components/ui';
+import { Banner, Button, Column, QueryScreen, Screen } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
 import type { ScreenProps } from '../../../navigation/navigation.types';
 import { LineSection, PrivateLineSection } from '../components/LineSections';
@@ -13,7 +13,7 @@ import { FileSection, ReportFacts } from '../components/ReportFacts';
 import { ReportStateBadge } from '../components/ReportStateBadge';
 import { SendButton } from '../components/SendButton';
 import { TotalsCard } from '../components/TotalsCard';
-import { type DeliveryMethod, useDeliverReport } from '../hooks/use-deliver-report';
+import { useDeliverReport } from '../hooks/use-deliver-report';
 import { useReportDetail } from '../hooks/use-report-queries';
 import type { ReportDetail } from '../services/report.queries';
 
@@ -21,16 +21,11 @@ function ReportDetailView({ detail }: { detail: ReportDetail }): ReactElement {
   const { t } = useTranslation('reports');
   const language = useLanguage();
   const navigation = useNavigation();
-  const delivery = useDeliverReport(detail);
+  const { deliverReport, isPending, errorMessage } = useDeliverReport(detail);
   const { report, state, source } = detail;
   const { snapshot } = report;
   const isDelivered = report.status === 'sent' || state === 'queued';
   const refusal = useMemo(() => (isDelivered ? null : findSendRefusal(report, source)), [isDelivered, report, source]);
-
-  /** Android throws when a second share sheet opens over the first. */
-  function deliverReport(method: DeliveryMethod): void {
-    if (!delivery.isPending) delivery.mutate(method);
-  }
 
   function renderMainAction(): ReactElement | null {
     if (state === 'changed') {
@@ -43,14 +38,22 @@ function ReportDetailView({ detail }: { detail: ReportDetail }): ReactElement {
       );
     }
     if (isDelivered) return null;
-    if (!refusal) return <SendButton report={report} isSending={delivery.isPending} onSend={deliverReport} />;
+    if (!refusal) return <SendButton report={report} isSending={isPending} onSend={deliverReport} />;
     // An uncertain report holds its trips until it is marked as sent or discarded.
     return state === 'uncertain' ? null : <RegenerateButton report={report} />;
   }
 
+  const mainAction = renderMainAction();
+  const errorBanner = errorMessage && !refusal && <Banner tone="error" message={errorMessage} />;
+  const footer = (errorBanner || mainAction) && (
+    <Column gap="sm">
+      {errorBanner}
+      {mainAction}
+    </Column>
+  );
   return (
-    <Screen title={t(`kinds.${report.kind}`)} footer={renderMainAction()}>
-      <ReportBanner state={state} refusal={refusal} error={delivery.error} />
+    <Screen title={t(`kinds.${report.kind}`)} footer={footer}>
+      <ReportBanner state={state} refusal={refusal} />
       <TotalsCard
         label={getTotalLabel(report, language)}
         changes={snapshot}

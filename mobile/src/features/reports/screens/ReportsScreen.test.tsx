@@ -17,7 +17,7 @@ test('a blank amount disables Generate, and its row opens the editor that fixes 
   await renderReports({ records: { trip: [trip], expense: [buildExpense({ tripId: trip.id, amountNok: null })] } });
   expect(await screen.findByRole('button', { name: 'Generate report' })).toBeDisabled();
 
-  await pressButton('Parking on 4 May has no amount');
+  await pressButton(/^Parking on 4 May has no amount/);
   await fillField('Amount', '45');
   await pressButton('Save');
 
@@ -31,6 +31,23 @@ test('the warning of older trips selects their month', async () => {
   await pressButton('1 trip from February 2026 is not claimed');
 
   await expectReportTotal('NOK 44.80');
+});
+
+test('the warning of drafts opens Review', async () => {
+  await renderReports({ records: { trip: [buildTrip({ state: 'draft', purpose: '' })] } });
+
+  await pressButton('1 incomplete trip is left out');
+
+  expect(await screen.findByRole('heading', { name: /^Review/ })).toBeOnTheScreen();
+});
+
+test('a flagged report whose trips match it again is listed as past', async () => {
+  const records = buildReportedRecords([buildTrip()]);
+  const report = records.report.map((claim) => ({ ...claim, isChangedAfterSending: true }));
+
+  await renderReports({ records: { ...records, report } });
+
+  expect(await screen.findByText('Past reports')).toBeOnTheScreen();
 });
 
 test('an unticked trip is left out of the report', async () => {

@@ -17,11 +17,6 @@ import { isInList } from '../../../database/sql-lists';
 import type { UserIdentity } from '../../../preferences/preferences';
 import { queuedDeliveries } from '../report.tables';
 
-export interface ReportListItem {
-  header: ReportHeader;
-  state: ReportState;
-}
-
 export interface ReportDetail {
   report: Report;
   state: ReportState;
@@ -55,14 +50,6 @@ export async function listReportHeaders(database: Database): Promise<ReportHeade
     .from(reports)
     .orderBy(desc(sql`json_extract(${reports.header}, '$.updatedAt')`));
   return rows.map((row) => row.header);
-}
-
-export async function listReportItems(database: Database): Promise<ReportListItem[]> {
-  const queuedReportIds = await listQueuedReportIds(database);
-  const headers = await listReportHeaders(database);
-  return headers
-    .map((header) => ({ header, state: getReportState(header, queuedReportIds) }))
-    .filter(({ state }) => state !== 'discarded');
 }
 
 /** Returns the previous month while it has unclaimed work trips, else `currentMonth`. */

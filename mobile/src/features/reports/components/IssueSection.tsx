@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describeReportIssue, type ReportIssue, type ReportPreview } from '@veilogg/domain/reports';
+import { formatRoute } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Section } from '../../../components/ui';
@@ -30,41 +31,37 @@ function openFix(issue: ReportIssue, navigation: StackNavigation): void {
   }
 }
 
+const APPEARANCES = {
+  blockers: { tone: 'error', icon: 'alert-circle-outline' },
+  warnings: { tone: 'warning', icon: 'warning-outline' },
+} as const;
+
 interface IssueSectionProps {
-  title: string;
-  tone: 'error' | 'warning';
-  issues: ReportIssue[];
+  kind: keyof typeof APPEARANCES;
+  preview: ReportPreview;
 }
 
-function IssueSection({ title, tone, issues }: IssueSectionProps): ReactElement | null {
+export function IssueSection({ kind, preview }: IssueSectionProps): ReactElement | null {
+  const { t } = useTranslation('reports');
   const language = useLanguage();
   const navigation = useNavigation<StackNavigation>();
-  if (issues.length === 0) return null;
-  const icon = tone === 'error' ? 'alert-circle-outline' : 'warning-outline';
-  return (
-    <Section title={title}>
-      <ExpandableList
-        items={issues}
-        renderRow={(issue, index) => (
-          <ListRow
-            key={index}
-            icon={icon}
-            tone={tone}
-            title={describeReportIssue(issue, language)}
-            onPress={() => openFix(issue, navigation)}
-          />
-        )}
-      />
-    </Section>
-  );
-}
+  if (preview[kind].length === 0) return null;
 
-export function IssueSections({ preview }: { preview: ReportPreview }): ReactElement {
-  const { t } = useTranslation('reports');
+  function renderIssue(issue: ReportIssue, index: number): ReactElement {
+    const line = preview.lines.find(({ tripId }) => 'tripId' in issue && tripId === issue.tripId);
+    return (
+      <ListRow
+        key={index}
+        {...APPEARANCES[kind]}
+        title={describeReportIssue(issue, language)}
+        subtitle={line && formatRoute(line, language)}
+        onPress={() => openFix(issue, navigation)}
+      />
+    );
+  }
   return (
-    <>
-      <IssueSection title={t('issues.blockers')} tone="error" issues={preview.blockers} />
-      <IssueSection title={t('issues.warnings')} tone="warning" issues={preview.warnings} />
-    </>
+    <Section title={t(`issues.${kind}`)}>
+      <ExpandableList items={preview[kind]} renderRow={renderIssue} />
+    </Section>
   );
 }
