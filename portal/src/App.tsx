@@ -1,0 +1,18 @@
+import { Notifications } from '@mantine/notifications';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { RouterProvider } from 'react-router/dom';
+import { queryClient } from './api/query-client';
+import { router } from './navigation/router';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+export function App(): ReactElement {
+  return (
+    <ThemeProvider>
+      <QueryClientProvider client={queryClient}>
+        <RouterProvider router={router} />
+        <Notifications position="bottom-left" limit={3} containerWidth={400} />
+      </QueryClientProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,25 @@
+export const en = {
+  title: 'Expenses',
+  add: 'Add expense',
+  edit: 'Edit expense',
+  kind: 'Kind',
+  kinds: { parking: 'Parking', toll: 'Toll', ferry: 'Ferry', other: 'Other' },
+  amount: 'Amount (NOK)',
+  date: 'Date',
+  note: 'Note',
+  blankAmount: 'No amount',
+  deletionMessage: 'The expense and its receipt are deleted for good.',
+  receipt: {
+    label: 'Receipt',
+    attached: 'Has a receipt',
+    drop: 'Drop a receipt here, or choose a picture',
+    dropToAdd: 'Drop a receipt to add an expense',
+    remove: 'Remove receipt',
+    notUploaded: 'The receipt is not uploaded yet. Open Veilogg on the phone that took the photo.',
+    errors: {
+      tooMany: 'Add one receipt at a time.',
+      tooLarge: 'The file is larger than {{maxSizeMb}} MB. Choose a smaller picture.',
+      unreadable: 'The file is not a picture that can be read. Use JPEG, PNG or WebP, or a screenshot of a PDF.',
+    },
+  },
+};

@@ -1,0 +1,26 @@
+import type { en } from './en';
+
+export const nb: typeof en = {
+  description: 'Turer som slutter hos en favoritt, får navnet og standardformålet dens.',
+  add: 'Legg til favoritt',
+  edit: 'Rediger favoritt',
+  search: 'Søk i favoritter',
+  empty: { title: 'Ingen favoritter ennå', description: 'Legg til steder og kunder du besøker ofte.' },
+  noMatches: { title: 'Ingen treff', description: 'Prøv et navn, en adresse eller et formål.' },
+  groups: { place: 'Steder', customer: 'Kunder' },
+  kind: 'Type favoritt',
+  kinds: { place: 'Sted', customer: 'Kunde' },
+  name: 'Navn',
+  address: 'Adresse',
+  addressPlaceholder: 'Søk etter en adresse',
+  addressOptions: 'Adresser som passer',
+  locatedHint: 'Turer som slutter innen {{radiusM}} m, får denne favoritten.',
+  unlocatedHint: 'Velg en adresse fra søket, så knyttes turer til favoritten automatisk.',
+  searchUnavailable: 'Adressesøket er ikke tilgjengelig nå. Du kan lagre adressen slik du skrev den.',
+  defaultPurpose: 'Standardformål',
+  defaultPurposeHint: 'Valgfritt. Fylles ut på turer som mangler formål.',
+  deletionMessage: 'Turene dine beholder adresser og formål.',
+  visitCount_zero: 'Ingen besøk det siste året',
+  visitCount_one: '{{count}} besøk det siste året',
+  visitCount_other: '{{count}} besøk det siste året',
+};

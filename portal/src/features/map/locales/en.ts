@@ -1,0 +1,5 @@
+export const en = {
+  label: 'The route of the trip',
+  notUploaded: 'The route is not uploaded yet. Open Veilogg on the phone that recorded it.',
+  loadFailed: 'The route could not be loaded.',
+};

@@ -1,0 +1,18 @@
+export const en = {
+  readyTotal: 'Ready to confirm',
+  readyCount: '{{readyCount}} of {{draftCount}}',
+  hint: 'Proposals come from your earlier trips. Nothing is saved until you confirm.',
+  needsAnswer: 'Needs your answer',
+  proposed: 'Proposed',
+  proposedExpenses: 'Tolls and ferries to add',
+  expenses: '{{amount}} in expenses',
+  confirm: 'Confirm',
+  confirmAll: 'Confirm all',
+  confirmReady_one: 'Confirm {{count}} trip',
+  confirmReady_other: 'Confirm {{count}} trips',
+  confirmed_one: '{{count}} trip confirmed',
+  confirmed_other: '{{count}} trips confirmed',
+  doneTitle: 'Nothing left to review',
+  doneMessage: 'There are no incomplete trips in {{month}}.',
+  openReport: 'Go to the report',
+};
