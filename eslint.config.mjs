@@ -48,5 +48,11 @@ export default defineConfig([
       'no-nested-ternary': 'error',
     },
   },
+  {
+    files: ['server/**', 'e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  // Playwright requires an object pattern as the first parameter of a fixture, also an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   ...['domain', 'mobile', 'portal', 'server'].map(restrictImports),
 ]);
