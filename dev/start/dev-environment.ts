@@ -4,8 +4,7 @@ import concurrently from 'concurrently';
 import { loadConfig } from '../../server/src/config';
 import { findChromiumPath } from '../../server/src/modules/reports/chromium-path';
 import { DEMO_LOGIN } from '../demo/login';
-import { startMailCatcher } from '../mail-catcher/mail-catcher';
-import { saveMail } from '../mail-catcher/save-mail';
+import { startMailCatcher } from './mail-catcher';
 import { prepareDatabase } from './prepare-database';
 
 const OUTPUT_DIRECTORY = 'dev/output';
@@ -32,12 +31,12 @@ function loadJwtSecret(): string {
 }
 
 export async function startDevEnvironment(): Promise<void> {
-  const mailCatcher = await startMailCatcher((mail) => saveMail(mail, MAIL_DIRECTORY));
+  const mailCatcher = await startMailCatcher(MAIL_DIRECTORY);
   const serverEnvironment = {
     HOST: '0.0.0.0',
     PORT: String(PORTS.server),
     JWT_SECRET: loadJwtSecret(),
-    SMTP_URL: mailCatcher.smtpUrl,
+    SMTP_URL: mailCatcher.url,
     MAIL_FROM: 'Veilogg <veilogg@example.com>',
     CORS_ORIGINS: `http://localhost:${PORTS.preview},http://127.0.0.1:${PORTS.preview}`,
     CHROMIUM_PATH: findChromiumPath(process.env.CHROMIUM_PATH),
