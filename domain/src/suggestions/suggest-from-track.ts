@@ -4,7 +4,7 @@ import { type Suggestion, type TollPoint, type TrackPoint, type Trip, UNSAVED, t
 import { getDistanceM } from '../track';
 import { reviseTrip, setFerryKm, sumFerryKm } from '../trips';
 import { type FerryCrossing, findFerryCrossings, isOnBoard } from './ferry-crossings';
-import { findTollPassages } from './toll-passages';
+import { findTollPassages, isUncertainPassage } from './toll-passages';
 import { getListPriceNok } from './toll-prices';
 import { type Approach, compareByTime } from './track-approaches';
 
@@ -29,7 +29,8 @@ function hasKnownConnections(tollPoint: TollPoint): boolean {
   return tollPoint.kind === 'ferry' && Array.isArray(tollPoint.ferryConnectionIds);
 }
 
-function toMatch({ tollPoint, nearestPoint, to }: Approach, crossing: FerryCrossing | undefined): TrackMatch {
+function toMatch(approach: Approach, crossing: FerryCrossing | undefined): TrackMatch {
+  const { tollPoint, nearestPoint } = approach;
   const passedAt = toInstant(nearestPoint.timestampMs);
   return {
     kind: tollPoint.kind,
@@ -39,7 +40,7 @@ function toMatch({ tollPoint, nearestPoint, to }: Approach, crossing: FerryCross
     passedAt,
     lat: tollPoint.lat,
     lng: tollPoint.lng,
-    isUncertain: !crossing && to.isAfterGap,
+    isUncertain: !crossing && isUncertainPassage(approach),
     ferryKm: crossing ? roundKm(crossing.lengthM / 1000) : 0,
   };
 }

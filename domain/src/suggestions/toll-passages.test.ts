@@ -53,6 +53,13 @@ describe('a station with a heading', () => {
     expect(listMatches(crossingRoad, [TWO_WAY])).toEqual([]);
   });
 
+  it.each([
+    [15, false],
+    [40, true],
+  ])('passed at %i m, has isUncertain %s', (eastM, isUncertain) => {
+    expect(listMatches(shiftEast(DRIVE_NORTH, eastM), [TWO_WAY])).toMatchObject([{ isUncertain }]);
+  });
+
   it('ignores a trip that ends 30 m before it', () => {
     expect(listMatches([{ northM: -1000 }, { northM: -30 }], [TWO_WAY])).toEqual([]);
   });

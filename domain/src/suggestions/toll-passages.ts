@@ -14,6 +14,13 @@ const GAP_CORRIDOR_RATIO = 0.1;
 const MAX_GAP_CORRIDOR_M = 500;
 const MAX_GAP_HEADING_ERROR_DEG = 60;
 
+/** Further from the station than this, and than twice its accuracy, the track may be on a road beside the tolled one. */
+const MAX_CERTAIN_DISTANCE_M = 20;
+
+function hasHeading({ headingDeg }: TollPoint): boolean {
+  return typeof headingDeg === 'number';
+}
+
 function getTravelHeadingDeg(track: TrackPoint[], { segmentIndex, nearestPoint }: Approach): number {
   function findBaselineEnd(startIndex: number, step: 1 | -1): Position {
     let index = startIndex;
@@ -49,7 +56,7 @@ function isCharged(track: TrackPoint[], approach: Approach): boolean {
 
 /** Only a gate crossing has a reliable heading; within a plain radius, the car may be manoeuvring. */
 function hasTurnedAround(track: TrackPoint[], first: Approach, second: Approach): boolean {
-  const areGateCrossings = [first, second].every(({ tollPoint }) => typeof tollPoint.headingDeg === 'number');
+  const areGateCrossings = [first, second].every(({ tollPoint }) => hasHeading(tollPoint));
   const turnDeg = getAngleBetweenDeg(getTravelHeadingDeg(track, first), getTravelHeadingDeg(track, second));
   return areGateCrossings && turnDeg > 180 - MAX_HEADING_ERROR_DEG;
 }
@@ -62,6 +69,12 @@ function isSamePassage(track: TrackPoint[], first: Approach, second: Approach): 
       getDistanceM(point, second.tollPoint) <= second.tollPoint.radiusM,
   );
   return staysAtPlaza && !hasTurnedAround(track, first, second);
+}
+
+export function isUncertainPassage({ tollPoint, to, distanceM }: Approach): boolean {
+  if (to.isAfterGap) return true;
+  const isBesideRoad = distanceM > Math.max(MAX_CERTAIN_DISTANCE_M, 2 * (to.accuracyM ?? 0));
+  return isBesideRoad && hasHeading(tollPoint);
 }
 
 /** Returns one approach per passage of a toll plaza: that of the station nearest to the track. */

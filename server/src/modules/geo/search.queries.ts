@@ -2,29 +2,24 @@ import { type SQL, sql } from 'drizzle-orm';
 import { type Database, type Executor, runSnapshotRead } from '../../database/connection';
 import { type AddressParts, type Place, toPlace } from './address';
 import { normaliseStreetEnding, toSearchKey } from './address-words';
-import { type AddressQuery, isNumeric } from './parse-address-query';
+import type { AddressQuery } from './parse-address-query';
+import { toTextSearchQuery } from './text-search-query';
 
 export const MAX_RESULT_COUNT = 8;
 
 /** Bounds the house lookups of a query that matches thousands of streets. */
 const MAX_STREET_COUNT = 100;
 
-/** Two swapped letters leave a short name about half of its trigrams; pg_trgm's default threshold is 0.6. */
+/** One wrong letter leaves a short name about half of its trigrams; pg_trgm's default threshold is 0.6. */
 const MIN_WORD_SIMILARITY = 0.4;
+
+/** The expression of `streets_trigram_index`. */
+const STREET_AND_TOWN = sql`(street_key || ' ' || town_key)`;
 
 interface StreetFilter {
   condition: SQL;
   /** A higher score is a better match. */
   score: SQL;
-}
-
-/** A word is a prefix, since it may be unfinished. Words hold only letters and digits, so none is a tsquery operator. */
-function toTextSearchQuery(words: string[]): string {
-  const terms = words.map((word, index) => {
-    if (isNumeric(word) && index < words.length - 1) return word;
-    return `(${word}:* | ${normaliseStreetEnding(word)})`;
-  });
-  return terms.join(' & ');
 }
 
 async function findPlaces(
@@ -60,17 +55,30 @@ export function findPlacesByWords(executor: Executor, query: AddressQuery): Prom
   });
 }
 
-/** Finds the places whose street and town resemble the words of `query`, for a query with a typo. */
+function toTrigramText({ words }: AddressQuery): string {
+  return words.map(normaliseStreetEnding).join(' ');
+}
+
+function scoreSimilarity(query: AddressQuery): SQL {
+  const text = toTrigramText(query);
+  return sql`greatest(similarity(${text}, street_key), similarity(${text}, ${STREET_AND_TOWN}))`;
+}
+
+/** As `findPlacesByWords`, but a word may have two adjacent letters swapped. */
+export function findPlacesByTransposedWords(executor: Executor, query: AddressQuery): Promise<Place[]> {
+  return findPlaces(executor, query, {
+    condition: sql`lexemes @@ ${toTextSearchQuery(query.words, { allowsTranspositions: true })}::tsquery`,
+    score: scoreSimilarity(query),
+  });
+}
+
+/** Finds the places whose street and town resemble the words of `query`, which may have a wrong or missing letter. */
 export function findSimilarPlaces(database: Database, query: AddressQuery): Promise<Place[]> {
-  const queryText = query.words.map(normaliseStreetEnding).join(' ');
-  const streetText = sql`(street_key || ' ' || town_key)`;
   return runSnapshotRead(database, async (transaction) => {
     await transaction.execute(
       sql`select set_config('pg_trgm.word_similarity_threshold', ${MIN_WORD_SIMILARITY}, true)`,
     );
-    return findPlaces(transaction, query, {
-      condition: sql`${queryText} <% ${streetText}`,
-      score: sql`greatest(similarity(${queryText}, street_key), similarity(${queryText}, ${streetText}))`,
-    });
+    const condition = sql`${toTrigramText(query)} <% ${STREET_AND_TOWN}`;
+    return findPlaces(transaction, query, { condition, score: scoreSimilarity(query) });
   });
 }

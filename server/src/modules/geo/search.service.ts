@@ -1,7 +1,7 @@
 import type { Database } from '../../database/connection';
 import type { Place } from './address';
 import { type AddressQuery, isNumeric, parseAddressQuery } from './parse-address-query';
-import { findPlacesByWords, findSimilarPlaces, MAX_RESULT_COUNT } from './search.queries';
+import { findPlacesByTransposedWords, findPlacesByWords, findSimilarPlaces, MAX_RESULT_COUNT } from './search.queries';
 import { searchTowns } from './towns';
 
 type Search = () => Promise<Place[]>;
@@ -21,6 +21,7 @@ function listSearches(database: Database, text: string): Search[] {
     ...searches,
     ...relaxedQueries.map((query) => () => findPlacesByWords(database, query)),
     () => searchTowns(text, 'prefix'),
+    ...relaxedQueries.map((query) => () => findPlacesByTransposedWords(database, query)),
     ...relaxedQueries.map((query) => () => findSimilarPlaces(database, query)),
   ];
 }

@@ -1,8 +1,7 @@
 import { capitaliseFirstLetter, normaliseLine } from '@veilogg/domain/format';
 import type { Position } from '@veilogg/domain/records';
-import proj4 from 'proj4';
 import type { Address } from '../address';
-import { isInNorway } from '../norway-bounds';
+import { convertToDegrees, isInNorway } from '../coordinates';
 
 /** The columns of Kartverket's "Matrikkelen - Adresse" that the import reads. */
 export const COLUMN_NAMES = [
@@ -23,13 +22,6 @@ export const COLUMN_NAMES = [
 export type ColumnName = (typeof COLUMN_NAMES)[number];
 export type AddressRow = Record<ColumnName, string>;
 
-/** ETRS89 in degrees, which is within a metre of the WGS 84 that phones report. */
-const DEGREES_EPSG_CODE = '4258';
-
-const UTM_CONVERTERS = new Map(
-  [32, 33, 35].map((zone) => [`258${zone}`, proj4(`+proj=utm +zone=${zone} +ellps=GRS80 +units=m`, 'WGS84')]),
-);
-
 const LOWER_CASE_WORDS = ['i', 'på', 'og', 'ved'];
 
 /** Returns "Mo i Rana" for "MO I RANA". */
@@ -37,6 +29,11 @@ function toTitleCase(text: string): string {
   return text
     .toLowerCase()
     .replace(/\p{L}+/gu, (word) => (LOWER_CASE_WORDS.includes(word) ? word : capitaliseFirstLetter(word)));
+}
+
+/** A data frame library saves the whole numbers of a column that has blanks as "3.0". */
+export function normaliseCell(cell: string): string {
+  return cell.trim().replace(/^(\d+)\.0$/, '$1');
 }
 
 function getValidCell(row: AddressRow, columnName: ColumnName, pattern: RegExp): string {
@@ -47,17 +44,6 @@ function getValidCell(row: AddressRow, columnName: ColumnName, pattern: RegExp):
 /** A spreadsheet saves a decimal comma. */
 function parseCoordinate(row: AddressRow, columnName: 'Nord' | 'Øst'): number {
   return Number(getValidCell(row, columnName, /^-?\d+(?:[.,]\d+)?$/).replace(',', '.'));
-}
-
-function convertToDegrees(epsgCode: string, east: number, north: number): Position {
-  if (epsgCode === DEGREES_EPSG_CODE) return { lat: north, lng: east };
-  const converter = UTM_CONVERTERS.get(epsgCode);
-  if (!converter)
-    throw new Error(
-      `EPSG-kode "${epsgCode}" is not one of ${[DEGREES_EPSG_CODE, ...UTM_CONVERTERS.keys()].join(', ')}`,
-    );
-  const { x, y } = converter.forward({ x: east, y: north });
-  return { lat: Number(y.toFixed(6)), lng: Number(x.toFixed(6)) };
 }
 
 function parsePosition(row: AddressRow): Position {

@@ -1,5 +1,5 @@
 import type { Address } from '../address';
-import { type AddressRow, COLUMN_NAMES, convertAddressRow } from './convert-address-row';
+import { type AddressRow, COLUMN_NAMES, convertAddressRow, normaliseCell } from './convert-address-row';
 import { parseCsv } from './parse-csv';
 
 type ReadRow = (cells: string[]) => AddressRow;
@@ -18,7 +18,9 @@ function createRowReader(header: string[]): ReadRow {
     if (cells.length !== header.length) {
       throw new Error(`it has ${cells.length} columns and the header has ${header.length}; the file may be truncated`);
     }
-    return Object.fromEntries(columns.map(({ name, index }) => [name, cells[index]?.trim()])) as AddressRow;
+    return Object.fromEntries(
+      columns.map(({ name, index }) => [name, normaliseCell(cells[index] ?? '')]),
+    ) as AddressRow;
   };
 }
 

@@ -1,6 +1,7 @@
 import type { TollPoint } from '@veilogg/domain/records';
+import { roundPosition } from '../../geo/coordinates';
 import type { NvdbLinkSequence, NvdbStation } from './nvdb.schemas';
-import { getCentre, getNumberProperty, getTextProperty, parseVertices } from './nvdb-values';
+import { getNumberProperty, getTextProperty, parsePoint } from './nvdb-values';
 import { getStationDirection } from './station-direction';
 
 const STATION_RADIUS_M = 60;
@@ -34,7 +35,7 @@ function convertStation(station: NvdbStation, linkSequences: NvdbLinkSequence[])
   return {
     id: String(station.id),
     name: getTextProperty(station, PROPERTY_IDS.name) ?? adresser[0]?.navn ?? 'Bomstasjon',
-    ...getCentre(parseVertices(geometri.wkt)),
+    ...roundPosition(parsePoint(geometri.wkt)),
     radiusM: STATION_RADIUS_M,
     kind: 'toll',
     ...getStationDirection(station, linkSequences),

@@ -1,6 +1,6 @@
 import { normaliseLine } from '@veilogg/domain/format';
 import type { Position } from '@veilogg/domain/records';
-import { isInNorway } from '../../geo/norway-bounds';
+import { convertToDegrees, isInNorway } from '../../geo/coordinates';
 import type { NvdbRoadObject } from './nvdb.schemas';
 
 export const OBJECT_TYPE_IDS = { station: 45, quay: 64, connection: 770 } as const;
@@ -19,20 +19,31 @@ export function getNumberProperty(roadObject: NvdbRoadObject, propertyId: number
   return typeof value === 'number' ? value : null;
 }
 
-/** Returns the vertices of a WKT point, line or outer ring. With srid 4326, NVDB writes the latitude first. */
-export function parseVertices(wkt: string): Position[] {
-  const coordinateList = /\(([^()]+)\)/.exec(wkt)?.[1] ?? '';
-  return coordinateList.split(',').map((coordinates) => {
-    const [lat = NaN, lng = NaN] = coordinates.trim().split(/\s+/).map(Number);
-    if (!isInNorway({ lat, lng })) throw new Error(`NVDB geometry "${wkt.slice(0, 80)}" is not a position in Norway`);
-    return { lat, lng };
-  });
+/** Returns the coordinates of a WKT point, of a line, or of a polygon's outer ring, as text. */
+function getCoordinateList(wkt: string): string {
+  return /\(([^()]+)\)/.exec(wkt)?.[1] ?? wkt;
 }
 
-/** Returns the mean of the vertices, to 6 decimals (0.1 m). */
-export function getCentre(vertices: Position[]): Position {
-  function getMean(axis: keyof Position): number {
-    return Number((vertices.reduce((total, vertex) => total + vertex[axis], 0) / vertices.length).toFixed(6));
-  }
-  return { lat: getMean('lat'), lng: getMean('lng') };
+/** With EPSG 4326, NVDB writes the latitude first. */
+function parseCoordinates(coordinates: string, epsgCode: '4326' | '25833' = '4326'): Position {
+  const [first = NaN, second = NaN] = coordinates.trim().split(/\s+/).map(Number);
+  const position = epsgCode === '4326' ? { lat: first, lng: second } : convertToDegrees(epsgCode, first, second);
+  if (!isInNorway(position)) throw new Error(`NVDB coordinates "${coordinates}" are not a position in Norway`);
+  return position;
+}
+
+export function parsePoint(wkt: string): Position {
+  return parseCoordinates(getCoordinateList(wkt));
+}
+
+export function parseVertices(wkt: string): Position[] {
+  return getCoordinateList(wkt)
+    .split(',')
+    .map((coordinates) => parseCoordinates(coordinates));
+}
+
+/** A geometry inside a property is in UTM zone 33, whatever srid the request names. */
+export function getPointProperty(roadObject: NvdbRoadObject, propertyId: number): Position | null {
+  const wkt = getTextProperty(roadObject, propertyId);
+  return wkt === null ? null : parseCoordinates(getCoordinateList(wkt), '25833');
 }

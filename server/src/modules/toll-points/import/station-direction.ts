@@ -1,7 +1,7 @@
 import type { TollPoint } from '@veilogg/domain/records';
 import { getBearingDeg, getDistanceM, listSegments, projectOntoSegment } from '@veilogg/domain/track';
 import type { NvdbLinkSequence, NvdbStation } from './nvdb.schemas';
-import { getCentre, getTextProperty, parseVertices } from './nvdb-values';
+import { getTextProperty, parsePoint, parseVertices } from './nvdb-values';
 
 const CHARGED_DIRECTION_PROPERTY_ID = 9414;
 const WITH_METERING = 'Med metrering';
@@ -15,7 +15,7 @@ function findLinkBearingDeg({ lokasjon }: NvdbStation, linkSequences: NvdbLinkSe
   );
   if (!placement || !linkSequence) return null;
 
-  const position = getCentre(parseVertices(lokasjon.geometri.wkt));
+  const position = parsePoint(lokasjon.geometri.wkt);
   const [nearestSegment] = linkSequence.veglenker
     .filter((link) => link.sluttdato === undefined)
     .filter(
