@@ -1,3 +1,6 @@
+// Every date must come from Europe/Oslo, whatever the phone's time zone.
+process.env.TZ = 'America/New_York';
+
 // These packages are published as ES modules or with Flow types.
 const TRANSFORMED_PACKAGES = [
   'react-native',

@@ -62,10 +62,11 @@ export async function loadAffectedVersions(
     ...tagRecords('agreedRate', await listRecords(database, 'agreedRate')),
   ];
 
-  // The phone keeps no tombstones, so a referenced record that it does not have is a deleted one.
+  // The phone keeps no tombstones, so a referenced record that is neither stored nor upserted is a deleted one.
   const versionsByKey = new Map<string, RecordVersion>(
     references.map(({ kind, id }) => [formatRecordKey({ kind, id }), { kind, id, updatedAt: UNSAVED, deleted: true }]),
   );
+  for (const upsert of upserts) versionsByKey.delete(formatVersionKey(upsert));
   for (const version of storedVersions) versionsByKey.set(formatVersionKey(version), version);
   return versionsByKey;
 }

@@ -1,5 +1,11 @@
 import { tagRecords } from '@veilogg/domain/records';
-import { buildAgreedRate, buildExpense, buildSuggestion, buildTrip } from '@veilogg/domain/test/builders';
+import {
+  buildAgreedRate,
+  buildExpense,
+  buildFavourite,
+  buildSuggestion,
+  buildTrip,
+} from '@veilogg/domain/test/builders';
 import { createTestPhone, type TestPhoneOptions } from '../../test/support/test-phone';
 import { getQueueSummary } from '../features/sync/services/queue-summary.queries';
 import { commitChanges } from './commit-changes';
@@ -27,6 +33,22 @@ describe('commitChanges', () => {
     await commitChanges(phone.account, { upserts: tagRecords('trip', [{ ...trip, purpose: 'Kurs' }]) });
 
     expect(await phone.listRecords('trip')).toMatchObject([{ purpose: 'Kurs', updatedAt: '2026-05-21T00:00:00.001Z' }]);
+  });
+
+  it('stores new records that refer to each other', async () => {
+    const phone = await createOfflinePhone();
+    const favourite = buildFavourite();
+    const trip = buildTrip({ favouriteId: favourite.id });
+    const suggestion = buildSuggestion({ tripId: trip.id });
+    const upserts = [
+      ...tagRecords('favourite', [favourite]),
+      ...tagRecords('trip', [trip]),
+      ...tagRecords('suggestion', [suggestion]),
+    ];
+
+    await commitChanges(phone.account, { upserts });
+
+    for (const { kind, record } of upserts) expect(await phone.listRecords(kind)).toMatchObject([{ id: record.id }]);
   });
 
   it('queues one entry for several edits of a record', async () => {

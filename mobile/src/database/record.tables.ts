@@ -46,6 +46,9 @@ export const trips = sqliteTable(
     index('trips_by_end').on(table.endedAt),
     index('trips_by_state').on(table.state, table.startedAt),
     index('trips_by_favourite').on(table.favouriteId, table.startedAt),
+    index('trips_with_passengers')
+      .on(table.startedAt)
+      .where(sql`${extractField('passengerCount')} > 0`),
     index('trips_by_report').on(table.reportId, table.type, table.startedAt),
   ],
 );
