@@ -34,6 +34,18 @@ async function openDetailedTrip(phone: Phone): Promise<void> {
   await phone.pressText('Levering av stillas');
 }
 
+async function swipeFirstRow({ page }: Phone): Promise<void> {
+  const row = page.getByRole('button', { name: /→/ }).first();
+  const bounds = await row.boundingBox();
+  if (!bounds) throw new Error('The first Logbook row has no bounding box.');
+  await row.hover();
+  await page.mouse.down();
+  await page.mouse.move(bounds.x, bounds.y + bounds.height / 2, { steps: 10 });
+  // Released on the row, the drag would also count as a click in a browser.
+  await page.mouse.move(bounds.x, 0);
+  await page.mouse.up();
+}
+
 export const SCENES: Scene[] = [
   {
     name: 'trips-logbook',
@@ -41,6 +53,8 @@ export const SCENES: Scene[] = [
       const { common, trips } = phone.texts;
       await phone.pressControl(common.tabs.Logbook);
       await phone.captureScreen('logbook');
+      await swipeFirstRow(phone);
+      await phone.captureScreen('logbook-swipe');
       await phone.pressControl(common.nextMonth);
       await phone.captureScreen('logbook-empty');
       await phone.pressControl(trips.search.open);

@@ -97,7 +97,7 @@ export function TripRow(props: TripRowProps): ReactElement {
           <PlaceLine time={toOsloTime(trip.endedAt)} address={trip.endAddress} />
         </View>
         <Row isWrapping gap="xs">
-          <AppText variant="caption" color="secondary" style={styles.details}>
+          <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.details}>
             {details.join(' · ')}
           </AppText>
           {status !== 'complete' && <TripStatusBadge status={status} />}

@@ -12,6 +12,7 @@ import { getPassengerSuggestionChanges } from '../../suggestions/services/sugges
 
 // Each edit is applied to the version that is stored when the transaction starts, not to the one on screen.
 
+/** Returns `trips` with their passenger suggestions, which depend on the favourite. */
 async function buildTripChanges(transaction: Database, trips: Trip[]): Promise<ChangeSet> {
   const upserts = tagRecords('trip', trips);
   const deletions = [];
@@ -41,6 +42,8 @@ export function saveTripEdit(account: Account, tripIds: string[], edit: TripEdit
     const favourites = await listRecords(transaction, 'favourite');
     const { changedTrips, issues } = editTrips(trips, edit, { rateTables, favourites });
     assertNoIssues(issues);
-    return buildTripChanges(transaction, changedTrips);
+    return edit.favouriteId === undefined
+      ? { upserts: tagRecords('trip', changedTrips) }
+      : buildTripChanges(transaction, changedTrips);
   });
 }

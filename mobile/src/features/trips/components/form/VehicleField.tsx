@@ -13,7 +13,7 @@ export function VehicleField(): ReactElement | null {
 
   const value = field.value ?? '';
   const isListed = options.some((option) => option.value === value);
-  const unlistedOption = { value, label: t(value === '' ? 'form.none' : 'route.deletedVehicle') };
+  const unlistedOption = { value, label: t(value === '' ? 'form.none' : 'details.deletedVehicle') };
   return (
     <SelectInput
       label={t('fields.vehicleId')}
