@@ -98,7 +98,8 @@ test.describe('a month of three trips', () => {
 
     await phone.openTab('Reports');
     await phone.pressButton(/Changed after sending/);
-    await phone.pressButton(/correction/);
+    await phone.pressButton('See the correction');
+    await phone.pressButton('Generate correction');
     await phone.signAndMailReport();
 
     const { pdfText, csvText } = await readReportMail(server, recipientEmail, 1);

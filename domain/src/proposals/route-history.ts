@@ -1,14 +1,15 @@
+import type { Place } from '../favourites';
 import type { Trip } from '../records';
-import { getEndPlace, getStartPlace, isSamePlace, type TripPlace } from '../trips';
+import { getEndPlace, getStartPlace, isSamePlace } from '../trips';
 
 /** How many of the latest trips on a route must agree. Older trips do not count, so a changed routine takes over. */
 const PRECEDENT_COUNT = 3;
 
-export function listStops(trip: Trip): TripPlace[] {
+export function listStops(trip: Trip): Place[] {
   return [getStartPlace(trip), ...trip.visits, getEndPlace(trip)];
 }
 
-function hasStops(trip: Trip, stops: TripPlace[]): boolean {
+function hasStops(trip: Trip, stops: Place[]): boolean {
   const ownStops = listStops(trip);
   return (
     ownStops.length === stops.length &&
