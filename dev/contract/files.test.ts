@@ -42,13 +42,13 @@ describe.each(await startBackends())('$name server', (backend) => {
       expect(await driver.api.get(TRACK_PATH)).toMatchObject(buildProblem(404, 'not_found'));
     });
 
-    it('returns a replaced version when a later edit names it again', async () => {
+    it('keeps a trimmed track when a later edit names the version before the trim', async () => {
       const trimmedTrack = { trackVersion: createTestId(), points: [] };
       await driver.api.put(TRACK_PATH, TRACK);
       await setTrackVersion(trimmedTrack.trackVersion, '2026-05-05T10:00:00.000Z');
       await driver.api.put(TRACK_PATH, trimmedTrack);
       await setTrackVersion(TRACK.trackVersion, '2026-05-06T10:00:00.000Z');
-      expect((await driver.api.get(TRACK_PATH)).data).toEqual(TRACK);
+      expect((await driver.api.get(TRACK_PATH)).data).toEqual(trimmedTrack);
     });
 
     it('refuses the track of a deleted trip', async () => {

@@ -29,7 +29,7 @@ const configSchema = databaseConfigSchema.extend({
 
 export type Config = z.output<typeof configSchema>;
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> {
   // A line such as `PORT=` in an .env file means unset.

@@ -19,7 +19,7 @@ export interface TestMailbox {
 }
 
 /** Starts an SMTP server on loopback. */
-export async function startTestMailbox(): Promise<TestMailbox> {
+export async function startTestMailbox(onMail?: (mail: ReceivedMail) => void): Promise<TestMailbox> {
   const mails: ReceivedMail[] = [];
   let behaviour: SmtpBehaviour = 'accept';
 
@@ -36,7 +36,9 @@ export async function startTestMailbox(): Promise<TestMailbox> {
     onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream).then((mail) => {
-        mails.push({ ...mail, recipients });
+        const receivedMail = { ...mail, recipients };
+        mails.push(receivedMail);
+        onMail?.(receivedMail);
         if (behaviour !== 'hangAfterData') callback();
       }, callback);
     },

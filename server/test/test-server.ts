@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import supertest from 'supertest';
-import { loadConfig } from '../src/config';
+import { type Environment, loadConfig } from '../src/config';
 import type { AppContext } from '../src/context';
 import { createLogger } from '../src/logger';
 import { startServer } from '../src/server';
@@ -12,7 +12,7 @@ export interface TestServer {
   url: string;
   context: AppContext;
   /** Starts another instance on the same database when passed to `spawnServer`. */
-  environment: NodeJS.ProcessEnv;
+  environment: Environment;
   mailbox: TestMailbox;
   logLines: string[];
   /** Sends requests without a token. */
@@ -21,7 +21,7 @@ export interface TestServer {
   close(): Promise<void>;
 }
 
-export function createTestEnvironment(databaseUrl: string, smtpUrl: string): NodeJS.ProcessEnv {
+export function createTestEnvironment(databaseUrl: string, smtpUrl: string): Environment {
   return {
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '5',

@@ -10,6 +10,7 @@ import {
   type PullPage,
   type PushResult,
   type RecordVersion,
+  type ReplacedTrack,
   selectRecords,
   SYNC_LIMITS,
 } from '@veilogg/domain/sync';
@@ -30,6 +31,7 @@ export class FakeAccount {
 
   private readonly changes = new Map<string, { version: RecordVersion; changeNumber: number }>();
   private readonly storedMutationIds = new Set<string>();
+  private readonly replacedTracks: ReplacedTrack[] = [];
   private changeCounter = 0;
 
   constructor(
@@ -56,14 +58,21 @@ export class FakeAccount {
   }
 
   pushMutations(mutations: Mutation[]): PushResult[] {
-    const { id: userId, storedMutationIds, environment } = this;
-    const account = { userId, versions: this.listVersions(), rates: environment.rates, storedMutationIds };
-    const { results, changes } = applyMutations(mutations, account, environment.getNow());
-    this.writeVersions(changes);
-    for (const { status, mutationId } of results) {
+    const { id: userId, storedMutationIds, replacedTracks, environment } = this;
+    const account = {
+      userId,
+      versions: this.listVersions(),
+      rates: environment.rates,
+      storedMutationIds,
+      replacedTracks,
+    };
+    const outcome = applyMutations(mutations, account, environment.getNow());
+    this.writeVersions(outcome.changes);
+    replacedTracks.push(...outcome.replacedTracks);
+    for (const { status, mutationId } of outcome.results) {
       if (status === 'stored') storedMutationIds.add(mutationId);
     }
-    return results;
+    return outcome.results;
   }
 
   /** Acts as another device: pushes the records with the stamps that they have, and uploads the tracks. */

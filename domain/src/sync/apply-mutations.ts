@@ -8,6 +8,7 @@ import type { MutationOutcome, PushContext } from './push-context';
 import { getRecordKey, selectRecords } from './record-version';
 import { listRepricedTrips } from './reprice-trips';
 import { fillTripAddresses } from './trip-addresses';
+import type { ReplacedTrack } from './trip-routes';
 import { WorkingSet } from './working-set';
 
 export interface AccountState {
@@ -17,6 +18,8 @@ export interface AccountState {
   rates: Rate[];
   /** The ids of the mutations that earlier pushes stored. */
   storedMutationIds: ReadonlySet<string>;
+  /** What earlier pushes returned for the pushed trips. A client that applies its own edit has none. */
+  replacedTracks?: ReplacedTrack[];
 }
 
 export interface PushOutcome {
@@ -24,6 +27,8 @@ export interface PushOutcome {
   results: PushResult[];
   /** The versions to write. */
   changes: RecordVersion[];
+  /** The track versions that this push replaced. No trip will name them again. */
+  replacedTracks: ReplacedTrack[];
 }
 
 function applyAddresses({ id, addresses }: FillAddressesMutation, { records }: PushContext): MutationOutcome {
@@ -57,7 +62,7 @@ function applyMutation(mutation: Mutation, context: PushContext): MutationOutcom
 
 function createPushContext(
   mutations: Mutation[],
-  { userId, versions, rates }: AccountState,
+  { userId, versions, rates, replacedTracks = [] }: AccountState,
   now: Instant,
 ): PushContext {
   const upserts = mutations.filter((mutation) => mutation.operation === 'upsert');
@@ -67,6 +72,7 @@ function createPushContext(
     records: new WorkingSet(versions),
     rateTables: { rates, agreedRates: selectRecords(versions, 'agreedRate') },
     pushedTrips: new Map(selectRecords(upserts, 'trip').map((trip) => [trip.id, trip])),
+    replacedTracks: [...replacedTracks],
   };
 }
 
@@ -102,5 +108,6 @@ export function applyMutations(mutations: Mutation[], account: AccountState, now
   return {
     results: outcomes.map(([mutation, outcome]) => createResult(mutation, outcome, records)),
     changes: records.listChanges(),
+    replacedTracks: context.replacedTracks.slice(account.replacedTracks?.length ?? 0),
   };
 }

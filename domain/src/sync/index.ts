@@ -10,3 +10,4 @@ export * from './reprice-trips';
 export * from './stamps';
 export * from './track-tuples';
 export * from './trip-addresses';
+export type { ReplacedTrack } from './trip-routes';

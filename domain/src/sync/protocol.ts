@@ -7,6 +7,7 @@ export const SYNC_LIMITS = {
   maxTrackPointCount: 200_000,
   maxTrackBytes: 20_000_000,
   maxReceiptBytes: 5_000_000,
+  maxPeriodDayCount: 800,
 } as const;
 
 /** What remains of a deleted record. */

@@ -1,6 +1,7 @@
 import type { RateTables } from '../allowance';
 import type { Instant, Trip } from '../records';
 import type { AcknowledgedResult, RejectedResult } from './protocol';
+import type { ReplacedTrack } from './trip-routes';
 import type { WorkingSet } from './working-set';
 
 export interface PushContext {
@@ -10,6 +11,8 @@ export interface PushContext {
   rateTables: RateTables;
   /** The trips that this push upserts, by id. */
   pushedTrips: Map<string, Trip>;
+  /** Those of earlier pushes, followed by those of this one. */
+  replacedTracks: ReplacedTrack[];
 }
 
 /** A push result without the fields that are known only after the whole push. */

@@ -4,6 +4,7 @@ import { resolvePushedReport } from '../reports';
 import { hasTripChanged } from './claimed-trips';
 import type { PushContext } from './push-context';
 import { fillTripAddresses, listTripAddresses } from './trip-addresses';
+import { reconcileRoute } from './trip-routes';
 
 /** Follows `splitFromTripId` to a stored trip, through parts that are new in the same push. */
 function findSplitOrigin(trip: Trip, { records, pushedTrips }: PushContext): Trip | undefined {
@@ -18,27 +19,28 @@ function findSplitOrigin(trip: Trip, { records, pushedTrips }: PushContext): Tri
   return undefined;
 }
 
-function findInheritedReportId(newTrip: Trip, context: PushContext): string | null {
-  if (newTrip.splitFromTripId === null) return null;
-  const origin = findSplitOrigin(newTrip, context);
-  if (origin) return origin.reportId;
-  // The origin is deleted, so only the client knows that these kilometres were claimed.
-  return context.records.findRecord('report', newTrip.reportId)?.status === 'sent' ? newTrip.reportId : null;
+/** Once the origin of a split is deleted, only the client knows that the part's kilometres were claimed. */
+function findOrphanedClaim({ splitFromTripId, reportId }: Trip, { records }: PushContext): string | null {
+  return splitFromTripId !== null && records.findRecord('report', reportId)?.status === 'sent' ? reportId : null;
+}
+
+/** Prices `trip` with the claim and the rate of `source`. Only sending a report sets the state `reported`. */
+function priceEditedTrip(trip: Trip, source: Trip, { rateTables }: PushContext): Trip {
+  const state = trip.state === 'reported' ? 'complete' : trip.state;
+  const { reportId, rateId, perKmNok, passengerPerKmNok } = source;
+  return priceTrip({ ...trip, state, reportId, rateId, perKmNok, passengerPerKmNok }, rateTables);
 }
 
 function resolveTrip(edit: Trip, context: PushContext): Trip {
-  const state = edit.state === 'reported' ? 'complete' : edit.state;
   const stored = context.records.findRecord('trip', edit.id);
   if (!stored) {
-    const { rateId, perKmNok, passengerPerKmNok } = findSplitOrigin(edit, context) ?? edit;
-    const reportId = findInheritedReportId(edit, context);
-    return priceTrip({ ...edit, state, reportId, rateId, perKmNok, passengerPerKmNok }, context.rateTables);
+    const origin = findSplitOrigin(edit, context) ?? { ...edit, reportId: findOrphanedClaim(edit, context) };
+    return priceEditedTrip(edit, origin, context);
   }
 
-  const trip = fillTripAddresses(edit, listTripAddresses(stored));
+  const trip = fillTripAddresses(reconcileRoute(edit, stored, context.replacedTracks), listTripAddresses(stored));
   if (stored.reportId !== null && !hasTripChanged(stored, trip)) return { ...stored, updatedAt: edit.updatedAt };
-  const { reportId, rateId, perKmNok, passengerPerKmNok } = stored;
-  return priceTrip({ ...trip, state, reportId, rateId, perKmNok, passengerPerKmNok }, context.rateTables);
+  return priceEditedTrip(trip, stored, context);
 }
 
 /** An edit from before a merge names the trip that the merge deleted; the record stays on the merged trip. */

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildVehicle } from '../../test/builders';
+import { UNSAVED } from '../records';
 import { capStamp, computeClockOffsetMs, createStamp, isSuperseded } from './stamps';
 
 const NOW = '2026-05-04T10:00:00.000Z';
@@ -23,6 +24,10 @@ describe('capStamp', () => {
 
   it('replaces a stamp from the future with now', () => {
     expect(capStamp(TOMORROW, NOW)).toBe(NOW);
+  });
+
+  it('replaces UNSAVED with now', () => {
+    expect(capStamp(UNSAVED, NOW)).toBe(NOW);
   });
 
   it('stays later than a version that was capped in the same millisecond', () => {

@@ -12,8 +12,9 @@ export function createStamp(serverTimeMs: number, replacedUpdatedAt: Instant = U
   return toInstant(Math.max(serverTimeMs, Date.parse(replacedUpdatedAt) + 1));
 }
 
-/** Replaces a stamp from the future, which would win against every edit until that time. */
+/** Replaces `UNSAVED`, and a stamp from the future, which would win against every edit until that time. */
 export function capStamp(updatedAt: Instant, now: Instant, replacedUpdatedAt?: Instant): Instant {
+  if (updatedAt === UNSAVED) return now;
   if (updatedAt <= now) return updatedAt;
   const maxStamp = createStamp(Date.parse(now), replacedUpdatedAt);
   return updatedAt < maxStamp ? updatedAt : maxStamp;

@@ -10,8 +10,8 @@ export function getErrorCode(error: unknown): string {
   return cause instanceof Error && 'code' in cause ? String(cause.code) : '';
 }
 
-/** Socket errors, connection exceptions (08), server shutdown and startup (57P), and too many connections (53300). */
-const UNAVAILABLE_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08...|57P..|53300)$/;
+/** Socket errors, connection exceptions (08), shutdown and startup (57P), and refused connections (53300, 55000). */
+const UNAVAILABLE_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08...|57P..|53300|55000)$/;
 
 /** node-postgres gives these errors no code. */
 const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;

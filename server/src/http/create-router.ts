@@ -9,6 +9,7 @@ import type { FileResponse, Route } from './route';
 
 const DEFAULT_MAX_BODY_BYTES = 10_000;
 const MAX_REPORTED_ISSUE_COUNT = 5;
+const MAX_DETAIL_LENGTH = 1000;
 
 async function authoriseRequest(
   { access }: Route,
@@ -39,7 +40,7 @@ function parseInput<Schema extends z.ZodType>(name: string, schema: Schema, inpu
   if (result.success) return result.data;
   const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
   const details = issues.map((issue) => `${[name, ...issue.path].join('.')}: ${issue.message}`);
-  throw new ProblemError(400, 'invalid_request', details.join('; '));
+  throw new ProblemError(400, 'invalid_request', details.join('; ').slice(0, MAX_DETAIL_LENGTH));
 }
 
 async function sendResult({ response: responseType }: Route, result: unknown, response: Response): Promise<void> {

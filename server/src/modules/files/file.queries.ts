@@ -1,17 +1,21 @@
 import type { Instant } from '@veilogg/domain/records';
-import type { EncodedTrack } from '@veilogg/domain/sync';
-import { and, eq, exists, lt, sql } from 'drizzle-orm';
+import type { EncodedTrack, ReplacedTrack } from '@veilogg/domain/sync';
+import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
+import { matchIds } from '../records/record.queries';
 import { trips } from '../records/trip-record.tables';
-import { receipts, tracks } from './file.tables';
+import { receipts, replacedTracks, tracks } from './file.tables';
 
 export interface ReceiptKey {
   expenseId: string;
   receiptUri: string;
 }
 
-const isTrackOfTrip = and(eq(trips.userId, tracks.userId), eq(trips.id, tracks.tripId));
-const isCurrentTrack = and(isTrackOfTrip, eq(trips.trackVersion, tracks.trackVersion));
+const isCurrentTrack = and(
+  eq(trips.userId, tracks.userId),
+  eq(trips.id, tracks.tripId),
+  eq(trips.trackVersion, tracks.trackVersion),
+);
 
 /** A version's content never changes, so a repeated upload is ignored. */
 export async function insertTrack(
@@ -44,14 +48,25 @@ export function listTripsWithTrack(executor: Executor, userId: string): Promise<
     .where(eq(tracks.userId, userId));
 }
 
-/** Deletes the replaced track versions of trips that were last edited before `editedBefore`. */
-export async function deleteReplacedTracks(executor: Executor, editedBefore: Instant): Promise<void> {
-  const isReplaced = sql`${trips.trackVersion} is distinct from ${tracks.trackVersion}`;
-  const settledTrips = executor
-    .select({ id: trips.id })
-    .from(trips)
-    .where(and(isTrackOfTrip, isReplaced, lt(trips.updatedAt, editedBefore)));
-  await executor.delete(tracks).where(exists(settledTrips));
+export function listReplacedTracks(executor: Executor, userId: string, tripIds: string[]): Promise<ReplacedTrack[]> {
+  return executor
+    .select()
+    .from(replacedTracks)
+    .where(and(eq(replacedTracks.userId, userId), matchIds(replacedTracks.tripId, tripIds)));
+}
+
+/** Records the replacements, and deletes the points, which may be private driving that the driver trimmed off. */
+export async function recordReplacedTracks(
+  executor: Executor,
+  userId: string,
+  replacements: ReplacedTrack[],
+): Promise<void> {
+  for (const { tripId, trackVersion, replacedAt } of replacements) {
+    await executor.insert(replacedTracks).values({ userId, tripId, trackVersion, replacedAt }).onConflictDoNothing();
+    await executor
+      .delete(tracks)
+      .where(and(eq(tracks.userId, userId), eq(tracks.tripId, tripId), eq(tracks.trackVersion, trackVersion)));
+  }
 }
 
 export async function insertReceipt(

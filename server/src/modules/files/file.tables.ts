@@ -1,24 +1,29 @@
 import type { TrackTuple } from '@veilogg/domain/sync';
 import { foreignKey, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { bytea } from '../../database/columns';
+import { bytea, instant } from '../../database/columns';
 import { defineTripForeignKey, expenses } from '../records/trip-record.tables';
 
-// Both tables keep replaced versions, because a later edit from an offline device can name one again.
+const trackKeyColumns = { userId: uuid().notNull(), tripId: uuid().notNull(), trackVersion: uuid().notNull() };
 
 export const tracks = pgTable(
   'tracks',
-  {
-    userId: uuid().notNull(),
-    tripId: uuid().notNull(),
-    trackVersion: uuid().notNull(),
-    points: json().$type<TrackTuple[]>().notNull(),
-  },
+  { ...trackKeyColumns, points: json().$type<TrackTuple[]>().notNull() },
   (table) => [
     primaryKey({ columns: [table.userId, table.tripId, table.trackVersion] }),
     defineTripForeignKey('tracks_trip_fk', table),
   ],
 );
 
+export const replacedTracks = pgTable(
+  'replaced_tracks',
+  { ...trackKeyColumns, replacedAt: instant().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.tripId, table.trackVersion] }),
+    defineTripForeignKey('replaced_tracks_trip_fk', table),
+  ],
+);
+
+/** A replaced receipt stays until its expense is deleted, because a later edit from an offline device can name it again. */
 export const receipts = pgTable(
   'receipts',
   {

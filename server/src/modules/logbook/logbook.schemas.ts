@@ -1,4 +1,5 @@
 import { DAY_MS } from '@veilogg/domain/format';
+import { SYNC_LIMITS } from '@veilogg/domain/sync';
 import { z } from 'zod';
 import { dateSchema, instantSchema } from '../../http/field.schemas';
 import { rateSchema } from '../rates/rate.schemas';
@@ -13,14 +14,12 @@ import {
   vehicleSchema,
 } from '../records/record.schemas';
 
-const MAX_PERIOD_DAY_COUNT = 800;
-
 export const periodQuerySchema = z
   .object({ from: dateSchema, to: dateSchema })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Expected a date on or after from' })
-  .refine(({ from, to }) => Date.parse(to) - Date.parse(from) < MAX_PERIOD_DAY_COUNT * DAY_MS, {
+  .refine(({ from, to }) => Date.parse(to) - Date.parse(from) < SYNC_LIMITS.maxPeriodDayCount * DAY_MS, {
     path: ['to'],
-    error: `Expected a period of at most ${MAX_PERIOD_DAY_COUNT} days`,
+    error: `Expected a period of at most ${SYNC_LIMITS.maxPeriodDayCount} days`,
   });
 
 export const logbookSchema = z

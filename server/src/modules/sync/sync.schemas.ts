@@ -23,7 +23,7 @@ import {
 } from '../records/record.schemas';
 import { reportSchema } from '../reports/report-record.schemas';
 
-const RECORD_SCHEMAS = {
+export const RECORD_SCHEMAS = {
   profile: profileSchema,
   vehicle: vehicleSchema,
   recipient: recipientSchema,
