@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { formatDayAndMonth, formatPeriod } from './format-date';
+import { formatDayAndMonth, formatPeriod, formatWeekdayAndDate } from './format-date';
 
 it.each([
   ['nb', '3. mai'],
@@ -14,4 +14,8 @@ it('names the month for a period of one whole month', () => {
 
 it('gives both dates for any other period', () => {
   expect(formatPeriod({ from: '2026-05-01', to: '2026-05-30' }, 'nb')).toBe('01.05.2026–30.05.2026');
+});
+
+it('formats a date with its weekday', () => {
+  expect(formatWeekdayAndDate('2026-05-03', 'nb')).toBe('søndag 3. mai');
 });

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildSuggestion, buildTrip } from '../../test/builders';
+import { buildDriveTrack } from '../../test/drive-tracks';
+import { Drive } from '../../test/drives';
 import { buildRecordedTrip, type Leg } from '../../test/recorded-trip';
 import type { Suggestion, Trip } from '../records';
 import { getDefaultCutIndex, listCutPoints, listCutSteps } from './cut-points';
@@ -30,6 +32,15 @@ describe('listCutPoints', () => {
     const ferry = buildSuggestion({ kind: 'ferry', ferryKm: 3, passedAt: `2026-05-04T${time}.000Z` });
     const cuts = listCuts([{ driveKm: 13 }], { ferryKm: 3, distanceKm: 10 }, [ferry]);
     expect(cuts.filter(({ first }) => first.gpsDistanceKm > 5 && first.gpsDistanceKm < 8)).toEqual([]);
+  });
+
+  it('finds the visit of a track that was built from fixes', () => {
+    const track = buildDriveTrack(new Drive().drive(4000).stand(10).drive(6000));
+    const cuts = listCutPoints(
+      { trip: buildTrip({ visits: track.visits }), expenses: [], suggestions: [] },
+      track.points,
+    );
+    expect(cuts.filter(({ visit }) => visit)).toMatchObject([{ first: { distanceKm: 4 }, second: { distanceKm: 6 } }]);
   });
 
   it('gives the estimated km to the part with the gap', () => {

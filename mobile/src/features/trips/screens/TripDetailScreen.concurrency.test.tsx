@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { tagRecords, type Trip } from '@veilogg/domain/records';
-import { buildTrip } from '@veilogg/domain/test/builders';
+import { buildSuggestion, buildTrip } from '@veilogg/domain/test/builders';
 import { fillField, pressButton } from '../../../../test/support/actions';
 import type { TestPhone } from '../../../../test/support/test-phone';
 import { renderLogbook, renderTripDetail, saveTrip, waitForLogbook } from '../../../../test/support/trip-actions';
@@ -59,12 +59,18 @@ describe('Trip detail, when the trip changes while the form is open', () => {
     expect(await phone.listRecords('trip')).toMatchObject([{ purpose: 'Befaring', routeNote: 'Omkjøring' }]);
   });
 
-  it('keeps both a typed passenger and one that was added meanwhile', async () => {
-    const phone = await renderTripDetail({ records });
+  it('keeps both a typed passenger and one from an accepted suggestion', async () => {
+    const suggestion = buildSuggestion({
+      tripId: draft.id,
+      kind: 'passenger',
+      passedAt: null,
+      passengerNames: ['Passasjer To'],
+    });
+    const phone = await renderTripDetail({ records: { ...records, suggestion: [suggestion] } });
     await pressButton('Add passenger');
     await fillField('Passenger 1', 'Passasjer En');
 
-    await syncRemoteEdit(phone, { passengerCount: 1, passengerNames: ['Passasjer To'] });
+    await pressButton(/^Accept/);
     await screen.findByDisplayValue('Passasjer To');
     await saveTrip();
 

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { buildExpense, buildFavourite, buildTrip } from '@veilogg/domain/test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildExpense, buildFavourite, buildTrip, buildVehicle } from '@veilogg/domain/test/builders';
 import { buildRecordedTrip } from '@veilogg/domain/test/recorded-trip';
+import { Platform } from 'react-native';
 import { fillField, pressButton, pressDialogButton } from '../../../../test/support/actions';
 import {
   pickDateOrTime,
@@ -47,6 +48,17 @@ describe('Trip detail', () => {
     await saveTrip();
 
     expect(await phone.listRecords('trip')).toMatchObject([{ favouriteId: favourite.id, purpose: 'Byggemøte' }]);
+  });
+
+  it('changes the vehicle', async () => {
+    const van = buildVehicle({ regNo: 'CD67890', isDefault: false });
+    const phone = await renderTripDetail({ records: { ...records, vehicle: [buildVehicle(), van] } });
+    if (Platform.OS === 'ios') await pressButton('Vehicle');
+    await fireEvent(await screen.findByTestId('picker-Vehicle'), 'valueChange', van.id);
+    if (Platform.OS === 'ios') await pressButton('Done');
+    await saveTrip();
+
+    expect(await phone.listRecords('trip')).toMatchObject([{ vehicleId: van.id }]);
   });
 
   it('drops the coordinates of a retyped address', async () => {
