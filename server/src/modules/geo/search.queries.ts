@@ -59,9 +59,11 @@ function toTrigramText({ words }: AddressQuery): string {
   return words.map(normaliseStreetEnding).join(' ');
 }
 
+/** The name counts beside its key, because an ending with a typo is not normalised. */
 function scoreSimilarity(query: AddressQuery): SQL {
-  const text = toTrigramText(query);
-  return sql`greatest(similarity(${text}, street_key), similarity(${text}, ${STREET_AND_TOWN}))`;
+  const candidates = [sql`street_key`, STREET_AND_TOWN, sql`street_name`, sql`street_name || ' ' || town_key`];
+  const similarities = candidates.map((candidate) => sql`similarity(${toTrigramText(query)}, ${candidate})`);
+  return sql`greatest(${sql.join(similarities, sql`, `)})`;
 }
 
 /** As `findPlacesByWords`, but a word may have two adjacent letters swapped. */

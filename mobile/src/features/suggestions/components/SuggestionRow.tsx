@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type IconName, ListRow, Row } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme';
+import { EXPENSE_KIND_ICONS } from '../../expenses/components/expense-kind-icons';
 import type { SuggestionAnswers } from '../hooks/use-suggestion-answers';
 
 const KIND_ICONS: Record<Suggestion['kind'], IconName> = {
-  toll: 'ticket-outline',
-  ferry: 'boat-outline',
+  ...EXPENSE_KIND_ICONS,
   passenger: 'people-outline',
 };
 

@@ -1,14 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Expense } from '@veilogg/domain/records';
-import { listPriceHints, type PriceHint } from '@veilogg/domain/suggestions';
+import { toOsloDate } from '@veilogg/domain/format';
+import { getPriceHistoryPeriod, listPriceHints, type PricedItem, type PriceHint } from '@veilogg/domain/suggestions';
 import { useLocalQuery } from '../../../database/hooks/use-local-query';
-import { getPriceHistory, listTollPoints } from '../services/suggestions.queries';
+import { listPeriodRecords } from '../../../database/record.queries';
+import { listTollPoints } from '../services/suggestions.queries';
 
-export function usePriceHints({ tripId, tollPointId, passedAt, date }: Expense): UseQueryResult<PriceHint[]> {
+export function usePriceHints({ tripId, tollPointId, passedAt }: PricedItem): UseQueryResult<PriceHint[]> {
   const item = { tripId, tollPointId, passedAt };
-  return useLocalQuery(
-    ['priceHints', item, date],
-    async (database) => listPriceHints(item, await getPriceHistory(database, date), await listTollPoints(database)),
-    { enabled: tollPointId !== null },
-  );
+  return useLocalQuery(['priceHints', item], async (database) => {
+    if (passedAt === null) return [];
+    const history = await listPeriodRecords(database, getPriceHistoryPeriod(toOsloDate(passedAt)));
+    return listPriceHints(item, history, await listTollPoints(database));
+  });
 }

@@ -5,6 +5,7 @@ import { useSaveErrorToast } from '../../../components/ui';
 import type { Database } from '../../../database/database';
 import { useCommitChanges } from '../../../database/hooks/use-commit-changes';
 import { findTripAggregate, getRateTables } from '../../../database/record.queries';
+import { useConfirmClaimChange } from '../../trips/hooks/use-confirm-claim-change';
 
 export interface SuggestionAnswers {
   accept: (suggestions: Suggestion[]) => void;
@@ -17,6 +18,7 @@ type BuildChanges = (aggregate: TripAggregate, rateTables: RateTables) => Change
 export function useSuggestionAnswers(trip: Trip): SuggestionAnswers {
   const { mutate } = useCommitChanges();
   const showSaveError = useSaveErrorToast();
+  const confirmClaimChange = useConfirmClaimChange();
 
   async function changeTrip(buildChanges: BuildChanges): Promise<void> {
     // The trip is read again in the transaction, because a second tap can come before the screen has refreshed.
@@ -24,14 +26,14 @@ export function useSuggestionAnswers(trip: Trip): SuggestionAnswers {
       const aggregate = await findTripAggregate(transaction, trip.id);
       return aggregate ? buildChanges(aggregate, await getRateTables(transaction)) : {};
     }
-    mutate(readChanges, { onError: showSaveError });
+    if (await confirmClaimChange([trip])) mutate(readChanges, { onError: showSaveError });
   }
 
   return {
     accept: (suggestions) =>
-      changeTrip((aggregate, rateTables) => acceptSuggestions(aggregate, suggestions, rateTables)),
+      void changeTrip((aggregate, rateTables) => acceptSuggestions(aggregate, suggestions, rateTables)),
     dismiss: (suggestion) => mutate(dismissSuggestion(suggestion), { onError: showSaveError }),
     denyFerry: (suggestion) =>
-      changeTrip((aggregate, rateTables) => denyFerryCrossing(aggregate, suggestion, rateTables)),
+      void changeTrip((aggregate, rateTables) => denyFerryCrossing(aggregate, suggestion, rateTables)),
   };
 }

@@ -6,5 +6,5 @@ export const en = {
   dismiss: 'Dismiss',
   noFare: 'No fare',
   denyFerry: 'I did not take a ferry',
-  uncertain: 'Uncertain: no GPS signal here',
+  uncertain: 'Uncertain: did you drive here?',
 };

@@ -8,5 +8,5 @@ export const nb: typeof en = {
   dismiss: 'Avvis',
   noFare: 'Var gratis',
   denyFerry: 'Jeg tok ikke ferje',
-  uncertain: 'Usikker: uten GPS-signal her',
+  uncertain: 'Usikker: kjørte du her?',
 };

@@ -1,8 +1,7 @@
-import type { CalendarDate, TollPoint, Trip } from '@veilogg/domain/records';
-import { getPriceHistoryPeriod, listVisitedFavouriteIds, type PriceHistory } from '@veilogg/domain/suggestions';
+import type { TollPoint, Trip } from '@veilogg/domain/records';
+import { listVisitedFavouriteIds } from '@veilogg/domain/suggestions';
 import { and, desc, eq, isNull, like, lt, or, sql } from 'drizzle-orm';
 import type { Database } from '../../../database/database';
-import { listPeriodTrips } from '../../../database/record.queries';
 import { tracks, trips } from '../../../database/record.tables';
 import { tollPointCache } from '../suggestions.tables';
 
@@ -51,13 +50,4 @@ export async function listPassengerHistory(database: Database, trip: Trip): Prom
     .orderBy(desc(trips.startedAt))
     .limit(1);
   return rows.map(({ record }) => record);
-}
-
-export async function getPriceHistory(database: Database, date: CalendarDate): Promise<PriceHistory> {
-  const aggregates = await listPeriodTrips(database, getPriceHistoryPeriod(date));
-  return {
-    trips: aggregates.map(({ trip }) => trip),
-    expenses: aggregates.flatMap(({ expenses }) => expenses),
-    suggestions: aggregates.flatMap(({ suggestions }) => suggestions),
-  };
 }
