@@ -2,8 +2,7 @@ import { BUNDLED_RATE } from '@veilogg/domain/allowance';
 import { DAY_MS, MINUTE_MS } from '@veilogg/domain/format';
 import { tagRecords } from '@veilogg/domain/records';
 import { buildExpense, buildTrip } from '@veilogg/domain/test/builders';
-import { dropRequest } from '../../../../../dev/fakes/faulty-backend';
-import { readQueue, saveTrips, syncUntilFailure } from '../../../../test/support/sync-actions';
+import { interruptRestore, readQueue, saveTrips, syncUntilFailure } from '../../../../test/support/sync-actions';
 import { createTestPhone } from '../../../../test/support/test-phone';
 import { commitChanges } from '../../../database/commit-changes';
 
@@ -82,18 +81,6 @@ describe('pull', () => {
 });
 
 describe('restore', () => {
-  async function interruptRestore() {
-    const phone = await createTestPhone({
-      isSignedIn: false,
-      records: { trip: Array.from({ length: 697 }, () => buildTrip()) },
-    });
-    phone.backend.setFault('/sync/pull', (config, forward) =>
-      config.params.since ? dropRequest(config, forward) : forward(config),
-    );
-    await expect(phone.signIn()).rejects.toThrow('unreachable');
-    return phone;
-  }
-
   it('keeps its progress across failed attempts', async () => {
     const phone = await interruptRestore();
 

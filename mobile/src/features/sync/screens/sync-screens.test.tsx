@@ -1,0 +1,87 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { tagRecords } from '@veilogg/domain/records';
+import { buildTrip } from '@veilogg/domain/test/builders';
+import { dropRequest, respondWithProblem } from '../../../../../dev/fakes/faulty-backend';
+import { fillField, openTab, pressButton } from '../../../../test/support/actions';
+import { renderApp, renderScreens } from '../../../../test/support/render-app';
+import { interruptRestore, saveTrips } from '../../../../test/support/sync-actions';
+
+async function openSyncStatus() {
+  await openTab('Settings');
+  await pressButton(/Sync status/);
+}
+
+describe('a rejected trip', () => {
+  const buildInvalidTrip = () => buildTrip({ purpose: 'x'.repeat(201) });
+
+  it('shows a toast', async () => {
+    await saveTrips(await renderApp(), buildInvalidTrip());
+
+    expect(await screen.findByText('A change could not be synced. It is saved on this phone.')).toBeOnTheScreen();
+  });
+
+  it('can be opened from Sync status and fixed', async () => {
+    const phone = await renderApp();
+    await saveTrips(phone, buildInvalidTrip());
+    await openSyncStatus();
+
+    await pressButton(/Trip: 04\.05\.2026/);
+    await fillField('Purpose', 'Kurs');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+    expect(phone.serverAccount.listRecords('trip')).toMatchObject([{ purpose: 'Kurs' }]);
+  });
+
+  it('syncs on Retry once the server accepts it', async () => {
+    const phone = await renderApp();
+    phone.backend.setFault('/sync/push', respondWithProblem(400, 'invalid_request'));
+    await saveTrips(phone, buildTrip());
+    await phone.account.sync.run();
+    phone.backend.clearFaults();
+    await openSyncStatus();
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(phone.serverAccount.listRecords('trip')).toHaveLength(1));
+  });
+});
+
+describe('Sync status', () => {
+  it('counts the changes that wait for a connection', async () => {
+    const phone = await renderApp();
+    phone.backend.setFault('/', dropRequest);
+    await saveTrips(phone, buildTrip(), buildTrip());
+
+    await openSyncStatus();
+
+    expect(await screen.findByText('2 changes are waiting')).toBeOnTheScreen();
+  });
+});
+
+describe('returning to the foreground', () => {
+  it("shows another device's trip in the open Logbook", async () => {
+    const { serverAccount, services, account } = await renderApp();
+    await openTab('Logbook');
+    await account.sync.run();
+    serverAccount.pushChanges({ upserts: tagRecords('trip', [buildTrip({ purpose: 'Kurs' })]) });
+
+    services.appState.enterForeground();
+
+    expect(await screen.findByRole('button', { name: /Kurs/ })).toBeOnTheScreen();
+  });
+});
+
+describe('an interrupted restore', () => {
+  it('shows its progress, and finishes on Try again', async () => {
+    const phone = await interruptRestore();
+    await renderScreens(phone);
+    expect(await screen.findByText('71%')).toBeOnTheScreen();
+    const retryButton = await screen.findByRole('button', { name: 'Try again', disabled: false });
+
+    phone.backend.clearFaults();
+    await fireEvent.press(retryButton);
+
+    expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+});
