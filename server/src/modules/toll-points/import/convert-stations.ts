@@ -4,7 +4,8 @@ import type { NvdbLinkSequence, NvdbStation } from './nvdb.schemas';
 import { getNumberProperty, getTextProperty, parsePoint } from './nvdb-values';
 import { getStationDirection } from './station-direction';
 
-const STATION_RADIUS_M = 60;
+/** Covers a wide road and GPS error. A larger radius mostly adds the roads beside it. */
+const STATION_RADIUS_M = 40;
 
 const PROPERTY_IDS = {
   name: 1078,
