@@ -15,7 +15,7 @@ import { computeReportTotals } from '../report-totals';
 import type { Block } from './markup';
 import type { Section } from './paginate';
 import { CONTENT_WIDTH_PX } from './stylesheet';
-import { type Cell, styleText, typesetRow } from './table';
+import { type Cell, styleText, sumWidths, typesetRow } from './table';
 
 type KeyFigure = [label: string, value: string];
 
@@ -95,13 +95,10 @@ function typesetKeyFigures(report: Report): Block[] {
     ...(isCorrection(snapshot) ? listCorrectionFigures(snapshot) : listClaimFigures(snapshot)),
   ];
   const totalFigure: KeyFigure = [getTotalLabel(report, language), formatNok(totals.totalNok, language)];
-  const figureWidthPx = 170;
+  const columns = figures.map((_, index) => ({ widthPx: index === 0 ? 110 : 185 }));
   return typesetRow(
     'figures',
-    [
-      ...figures.map(() => ({ widthPx: figureWidthPx })),
-      { widthPx: CONTENT_WIDTH_PX - figures.length * figureWidthPx, isNumeric: true },
-    ],
+    [...columns, { widthPx: CONTENT_WIDTH_PX - sumWidths(columns), isNumeric: true }],
     [...figures, totalFigure].map(([label, value]) => [styleText('label', label), styleText('figure', value)]),
   );
 }

@@ -57,6 +57,14 @@ describe('renderReportHtml', () => {
     expect(renderTripText({ visits: buildVisits(200) }).match(/Via:/g)).toHaveLength(200);
   });
 
+  it('keeps a six-digit key figure on one line', () => {
+    const claim = buildClaim(buildReportSource({ trips: buildMayTrips(50, { distanceKm: 2000 }) }));
+
+    const [firstPageText] = renderPageTexts({ ...claim, snapshot: { ...claim.snapshot, language: 'en' } });
+
+    expect(firstPageText).toContain('Tax-free NOK 350,000.00');
+  });
+
   it('inlines a receipt under its voucher number', () => {
     const claim = buildClaim(buildLongFieldSource(1));
     const images = new Map(listReceiptVouchers(claim.snapshot).map((voucher) => [voucher.receiptUri, '/9j/']));

@@ -35,6 +35,10 @@ export function styleText(style: TextStyle, text: string): Paragraph {
   return { text, style };
 }
 
+export function sumWidths(columns: Column[]): number {
+  return columns.reduce((totalPx, column) => totalPx + column.widthPx, 0);
+}
+
 export function typesetCell(cell: Cell, column: Column): Block[] {
   return cell.flatMap((paragraph) => {
     const { text, style } = typeof paragraph === 'string' ? ({ text: paragraph, style: 'body' } as const) : paragraph;
@@ -88,7 +92,7 @@ export function typesetHeadRow(columns: Column[]): Block[] {
 
 /** `values` fill the last columns, and `label` spans the others. */
 export function typesetTotalRow(columns: Column[], label: string, values: string[]): Block[] {
-  const labelWidthPx = columns.slice(0, -values.length).reduce((totalPx, column) => totalPx + column.widthPx, 0);
+  const labelWidthPx = sumWidths(columns.slice(0, -values.length));
   const cells = [label, ...values].map((text) => [styleText('strong', text)]);
   return typesetRow('total', [{ widthPx: labelWidthPx }, ...columns.slice(-values.length)], cells);
 }

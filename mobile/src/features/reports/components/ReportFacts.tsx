@@ -3,7 +3,7 @@ import type { Report } from '@veilogg/domain/records';
 import { getReportPeriod, REPORT_FILE_FORMATS, type ReportFileFormat } from '@veilogg/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FigureRow, Icon, ListCard, ListRow, Section } from '../../../components/ui';
+import { Icon, ListCard, ListRow, Section } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 
 const FILE_ICONS = { pdf: 'document-text-outline', csv: 'grid-outline' } as const;
@@ -11,16 +11,19 @@ const FILE_ICONS = { pdf: 'document-text-outline', csv: 'grid-outline' } as cons
 export function ReportFacts({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation('reports');
   const { formatPeriod } = useFormat();
-  const { sentAt } = report;
+  const { sentAt, reference, snapshot } = report;
+  const { name, email } = snapshot.recipient;
+  const delivery =
+    sentAt === null ? email : t('detail.sentAt', { date: formatDate(toOsloDate(sentAt)), time: toOsloTime(sentAt) });
   return (
-    <Card>
-      <FigureRow label={t('detail.period')} value={capitaliseFirstLetter(formatPeriod(getReportPeriod(report)))} />
-      <FigureRow label={t('recipient.title')} value={report.recipientName} />
-      <FigureRow label={t('detail.reference')} value={report.reference} />
-      {sentAt !== null && (
-        <FigureRow label={t('detail.sentAt')} value={`${formatDate(toOsloDate(sentAt))} ${toOsloTime(sentAt)}`} />
-      )}
-    </Card>
+    <ListCard>
+      <ListRow
+        icon="calendar-outline"
+        title={capitaliseFirstLetter(formatPeriod(getReportPeriod(report)))}
+        subtitle={t('detail.reference', { reference })}
+      />
+      <ListRow icon="business-outline" title={name} subtitle={delivery} />
+    </ListCard>
   );
 }
 

@@ -47,9 +47,8 @@ export const en = {
     changed: 'Changed after sending',
   },
   detail: {
-    period: 'Period',
-    reference: 'Reference',
-    sentAt: 'Time sent',
+    reference: 'Reference {{reference}}',
+    sentAt: 'Sent {{date}} at {{time}}',
     changed:
       'A trip was changed after this report was sent. The files stay as they were sent; a correction shows the difference.',
     queued: 'The trips are kept out of other reports. The report is marked as sent at the next sync.',

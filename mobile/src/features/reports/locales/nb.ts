@@ -49,9 +49,8 @@ export const nb: typeof en = {
     changed: 'Endret etter sending',
   },
   detail: {
-    period: 'Periode',
-    reference: 'Referanse',
-    sentAt: 'Sendt',
+    reference: 'Referanse {{reference}}',
+    sentAt: 'Sendt {{date}} kl. {{time}}',
     changed:
       'En tur er endret etter at rapporten ble sendt. Filene er slik de ble sendt, og en korreksjon viser differansen.',
     queued: 'Turene holdes utenfor andre rapporter. Rapporten merkes som sendt ved neste synkronisering.',

@@ -6,7 +6,7 @@ import { saveTrips, syncUntilFailure } from '../../../../test/support/sync-actio
 import { createTestPhone, type TestPhone } from '../../../../test/support/test-phone';
 import { mailThroughServer, queueDelivery } from './delivery.service';
 import { loadReportFile } from './report-file.service';
-import { listQueuedReportIds, readPeriodSource } from './report.queries';
+import { countUnclaimedWorkTrips, listQueuedReportIds, readPeriodSource } from './report.queries';
 import { discardReports, saveReport } from './report.service';
 
 const trip = buildTrip();
@@ -66,6 +66,13 @@ describe('a report that is shared offline', () => {
     await reconnectPhone(phone);
 
     expect(await phone.listRecords('trip')).toMatchObject([{ reportId: claim.id }, { reportId: claim.id }]);
+  });
+
+  test('removes its trips from the count of unclaimed trips', async () => {
+    const { phone } = await shareClaimOffline();
+    await saveTrips(phone, buildTrip());
+
+    expect(await phone.account.database.read((database) => countUnclaimedWorkTrips(database, '2026-05'))).toBe(1);
   });
 
   test('leaves the queue after a pull has shown it as sent', async () => {

@@ -9,7 +9,7 @@ import {
   type ReportSource,
   type ReportState,
 } from '@veilogg/domain/reports';
-import { and, count, desc, eq, gte, isNull, lt, min, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, isNull, lt, min, not, or, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../../database/database';
 import { findRecord, getRateTables, listRecords, listTripAggregates } from '../../../database/record.queries';
 import { reports, trips } from '../../../database/record.tables';
@@ -22,8 +22,6 @@ export interface ReportDetail {
   state: ReportState;
   source: ReportSource;
 }
-
-const isUnclaimedWorkTrip = and(isNull(trips.reportId), eq(trips.type, 'work'));
 
 function matchPeriod(period: Period): SQL | undefined {
   const { start, end } = getPeriodBounds(period);
@@ -52,18 +50,27 @@ export async function listReportHeaders(database: Database): Promise<ReportHeade
   return rows.map((row) => row.header);
 }
 
+async function matchUnclaimedWorkTrips(database: Database): Promise<SQL | undefined> {
+  const pendingClaims = (await readReports(database)).filter((report) => report.kind === 'claim');
+  const heldTripIds = pendingClaims.flatMap((claim) => claim.tripIds);
+  return and(isNull(trips.reportId), eq(trips.type, 'work'), not(isInList(trips.id, heldTripIds)));
+}
+
+export async function countUnclaimedWorkTrips(database: Database, month: CalendarMonth): Promise<number> {
+  return database.$count(trips, and(await matchUnclaimedWorkTrips(database), matchPeriod(getMonthPeriod(month))));
+}
+
 /** Returns the previous month while it has unclaimed work trips, else `currentMonth`. */
 export async function findMonthToReport(database: Database, currentMonth: CalendarMonth): Promise<CalendarMonth> {
   const previousMonth = addMonths(currentMonth, -1);
-  const tripCount = await database.$count(trips, and(isUnclaimedWorkTrip, matchPeriod(getMonthPeriod(previousMonth))));
-  return tripCount > 0 ? previousMonth : currentMonth;
+  return (await countUnclaimedWorkTrips(database, previousMonth)) > 0 ? previousMonth : currentMonth;
 }
 
 async function findOlderTrips(database: Database, period: Period): Promise<OlderTrips | null> {
   const [row] = await database
     .select({ tripCount: count(), firstStart: min(trips.startedAt) })
     .from(trips)
-    .where(and(isUnclaimedWorkTrip, lt(trips.startedAt, getPeriodBounds(period).start)));
+    .where(and(await matchUnclaimedWorkTrips(database), lt(trips.startedAt, getPeriodBounds(period).start)));
   return row?.firstStart ? { count: row.tripCount, earliestDate: toOsloDate(row.firstStart) } : null;
 }
 
