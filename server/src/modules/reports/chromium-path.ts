@@ -1,4 +1,5 @@
 import which from 'which';
+import { SetupError } from '../../setup-error';
 
 const CHROMIUM_COMMANDS = [
   'chromium',
@@ -13,7 +14,7 @@ export function findChromiumPath(configuredPath: string | undefined): string {
   const commands = configuredPath ? [configuredPath] : CHROMIUM_COMMANDS;
   const path = commands.map((command) => which.sync(command, { nothrow: true })).find((result) => result !== null);
   if (path !== undefined) return path;
-  throw new Error(
+  throw new SetupError(
     configuredPath
       ? `CHROMIUM_PATH "${configuredPath}" is not an executable file. Set it to Chromium's path, or remove it.`
       : 'Chromium was not found. Install it, or set CHROMIUM_PATH in .env to its path.',

@@ -7,11 +7,13 @@ import { ProblemError } from '../../http/problem';
 import { findReceipt } from '../files/file.queries';
 import { findReportFiles, insertReportFiles, type ReportFiles } from './report-file.queries';
 
+const BYTES_PER_MB = 1_000_000;
+
 /** Bounds the memory of one print. */
 const MAX_DOWNLOAD_SIZE_MB = 60;
 
 export function assertSizeWithin(byteCount: number, maxSizeMb: number): void {
-  if (byteCount > maxSizeMb * 1_000_000) {
+  if (byteCount > maxSizeMb * BYTES_PER_MB) {
     throw new ProblemError(413, 'report_too_large', `The files of the report exceed ${maxSizeMb} MB.`);
   }
 }
@@ -29,6 +31,8 @@ async function readReceiptImages(
     const content = await findReceipt(executor, userId, { expenseId, receiptUri });
     if (!content) continue;
     byteCount += content.length;
+    // A sent report stays available, with the receipts that fit.
+    if (report.status === 'sent' && byteCount > maxSizeMb * BYTES_PER_MB) break;
     assertSizeWithin(byteCount, maxSizeMb);
     imagesByUri.set(receiptUri, content.toString('base64'));
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildExpense, buildRecipient, buildTrip } from '@veilogg/domain/test/builders';
 import { buildMayTrips } from '@veilogg/domain/test/report-builders';
 import { fillField, pressButton } from '../../../../test/support/actions';
@@ -38,7 +38,7 @@ test('the warning of drafts opens Review', async () => {
 
   await pressButton('1 incomplete trip is left out');
 
-  expect(await screen.findByRole('heading', { name: /^Review/ })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'Review' })).toBeOnTheScreen());
 });
 
 test('a flagged report whose trips match it again is listed as past', async () => {
