@@ -81,6 +81,23 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'reports-offline',
+    async run(phone) {
+      const { reports } = phone.texts;
+      await phone.page.evaluate(() => window.preview.controls.setAirplaneMode(true));
+      await generateReport(phone);
+      await phone.pressControl(reports.send.button);
+      await phone.pressText(reports.send.server.title);
+      await phone.waitForText(reports.errors.offline);
+      await phone.captureScreen('report-offline');
+
+      await phone.pressText(reports.files.csv);
+      await phone.captureScreen('report-shared');
+      await phone.pressControl(reports.confirmSent.confirm);
+      await phone.captureScreen('report-queued');
+    },
+  },
+  {
     name: 'reports-files',
     async run(phone) {
       await generateReport(phone);

@@ -4,7 +4,7 @@ import { createGeneratedReport } from './report-record';
 import type { ReportSource } from './report-source';
 import { getReportState } from './report-state';
 
-export interface GenerateOptions {
+interface GenerateOptions {
   id: string;
   /** The time at which the driver confirmed the declaration. */
   signedAt: Instant;

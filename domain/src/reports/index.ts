@@ -1,6 +1,5 @@
 export * from './default-recipient';
 export {
-  type LineChange,
   listNumberedLines,
   listReceiptVouchers,
   type NumberedLine,

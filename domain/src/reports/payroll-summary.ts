@@ -3,7 +3,7 @@ import { EXPENSE_KINDS, type ExpenseKind, REPORT_TERM_KINDS, type ReportTerm } f
 import { computeReportTotals, type LineChanges, listSignedLines, type SignedLine } from './report-totals';
 
 export const TAX_TREATMENTS = ['taxFree', 'taxable', 'refund'] as const;
-export type TaxTreatment = (typeof TAX_TREATMENTS)[number];
+type TaxTreatment = (typeof TAX_TREATMENTS)[number];
 
 export interface PayrollRow {
   kind: ReportTerm['kind'] | ExpenseKind | 'rounding';

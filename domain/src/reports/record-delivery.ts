@@ -8,7 +8,7 @@ import { findCoveredTrips } from './report-state';
 import { listTripIds } from './report-totals';
 
 /** The records whose server-owned fields a delivery changes. */
-export interface DeliveryWrites {
+interface DeliveryWrites {
   sentReport: Report;
   /** The claim with its new flag, when `sentReport` is a correction. */
   correctedClaim: Report | null;

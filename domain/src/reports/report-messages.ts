@@ -7,7 +7,7 @@ import type { SendRefusal } from './send-refusal';
 /** The limit for the PDF and the CSV together. In base64 they stay under the 25 MB that common mail servers accept. */
 export const MAX_MAIL_ATTACHMENT_MB = 15;
 
-export type SendErrorCode =
+type SendErrorCode =
   | SendRefusal
   | 'receipt_not_uploaded'
   | 'report_too_large'

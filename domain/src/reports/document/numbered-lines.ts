@@ -1,7 +1,7 @@
 import type { ReportExpense } from '../../records';
 import { type LineChanges, listSignedLines, type SignedLine } from '../report-totals';
 
-export type LineChange = 'before' | 'after' | 'added' | 'removed';
+type LineChange = 'before' | 'after' | 'added' | 'removed';
 
 export interface Voucher extends ReportExpense {
   voucherNumber: number;

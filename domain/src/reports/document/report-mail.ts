@@ -3,7 +3,7 @@ import type { Report } from '../../records';
 import { getReportPeriod } from '../report-state';
 import { getReportTitle, getTotalLabel, isCorrection, REPORT_TEXTS } from './report-texts';
 
-export interface ReportMail {
+interface ReportMail {
   subject: string;
   /** Plain text. */
   text: string;

@@ -10,7 +10,7 @@ export interface Column {
 }
 
 /** A plain string has the `body` style. An empty text takes no space. */
-export type Paragraph = string | { text: string; style: TextStyle };
+type Paragraph = string | { text: string; style: TextStyle };
 export type Cell = Paragraph[];
 
 /** The space above and below the text of each kind of row. */
@@ -25,7 +25,7 @@ const ROW_PADDINGS_PX = {
   signature: 4,
   plain: 4,
 };
-export type RowKind = keyof typeof ROW_PADDINGS_PX;
+type RowKind = keyof typeof ROW_PADDINGS_PX;
 
 /** A row of this height fits on an empty page under its table's head, with the total below it. */
 const MAX_CELL_HEIGHT_PX = 560;
