@@ -18,14 +18,15 @@ function parseNumber(row: Row, column: string): number | null {
   return value;
 }
 
-function parseFix(row: Row): Fix {
+/** Returns null for a row without a position. */
+function parseFix(row: Row): Fix | null {
   const timestamp = row.timestamp ?? '';
   const timestampMs = Date.parse(timestamp);
   if (!TIMESTAMP_PATTERN.test(timestamp) || Number.isNaN(timestampMs)) {
     throw new Error(`timestamp "${timestamp}" is not an ISO 8601 time with an offset`);
   }
   const [lat, lng] = [parseNumber(row, 'lat'), parseNumber(row, 'lng')];
-  if (lat === null || lng === null) throw new Error('lat or lng is empty');
+  if (lat === null || lng === null) return null;
   return { lat, lng, timestampMs, accuracyM: parseNumber(row, 'accuracy_m') };
 }
 
@@ -40,9 +41,9 @@ export function readTrackFile(filePath: string): Fix[] {
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !meta.fields?.includes(column));
   if (missingColumns.length > 0) throw new Error(`the header lacks the columns ${missingColumns.join(', ')}`);
 
-  return rows.map((row, rowIndex) => {
+  return rows.flatMap((row, rowIndex) => {
     try {
-      return parseFix(row);
+      return parseFix(row) ?? [];
     } catch (error) {
       throw new Error(`row ${rowIndex + 1}: ${(error as Error).message}`, { cause: error });
     }

@@ -27,6 +27,10 @@ function toRun(fixes: Fix[]): Run {
   return { ...getSpan(fixes), fixes, travelM: getTrackLengthM(waypoints) };
 }
 
+function splitIntoRuns(fixes: Fix[]): Run[] {
+  return splitFixes(fixes, isJump).map(toRun);
+}
+
 /** Orders the less credible run first. A wrong position tends to stand still, or to be brief. */
 function compareCredibility(a: Run, b: Run): number {
   return a.travelM - b.travelM || a.fixes.length - b.fixes.length;
@@ -43,21 +47,24 @@ function getBacktrackM(first: Segment<Fix>, second: Segment<Fix>): number {
 function isExcursion(previous: Run, run: Run, next: Run): boolean {
   const entry = { from: previous.to, to: run.from };
   const exit = { from: run.to, to: next.from };
-  const isSuspect = run.travelM === 0 || (isJump(entry) && isJump(exit) && getDurationMs(run) <= MAX_EXCURSION_MS);
+  // Once a wrong neighbour is removed, the link across it may be slow enough to be no jump.
+  const isDetached = [entry, exit].every((link) => isJump(link) || getDistanceM(link.from, link.to) > run.travelM);
+  const isSuspect = isDetached && (run.travelM === 0 || getDurationMs(run) <= MAX_EXCURSION_MS);
   // A straight line replaces the run, so the jumps must add more than the run's bends do.
   const bendsM = Math.max(0, run.travelM - getDistanceM(run.from, run.to));
   return isSuspect && getBacktrackM(entry, exit) > bendsM + MIN_TRAVEL_M;
 }
 
-function removeExcursions(fixes: Fix[]): Fix[] {
-  const runs = splitFixes(fixes, isJump).map(toRun);
-  // The most credible run is never removed.
+/** Removes the least credible excursions first, and never the most credible run. */
+function removeExcursions(runs: Run[]): Run[] {
+  const keptRuns = [...runs];
   for (const run of [...runs].sort(compareCredibility).slice(0, -1)) {
-    const index = runs.indexOf(run);
-    const [previous, next] = [runs[index - 1], runs[index + 1]];
-    if (previous && next && isExcursion(previous, run, next)) runs.splice(index, 1);
+    const index = keptRuns.indexOf(run);
+    const [previous, next] = [keptRuns[index - 1], keptRuns[index + 1]];
+    if (previous && next && isExcursion(previous, run, next)) keptRuns.splice(index, 1);
   }
-  return runs.flatMap((run) => run.fixes);
+  // A wrong run between two others shows as an excursion only once they are gone.
+  return keptRuns.length < runs.length ? removeExcursions(keptRuns) : runs;
 }
 
 /**
@@ -99,6 +106,6 @@ function removeCachedFirstFix(fixes: Fix[]): Fix[] {
 
 /** Removes wrong fixes from `sortedFixes`, so that no two consecutive ones imply more than 200 km/h. */
 export function removeOutliers(sortedFixes: Fix[]): Fix[] {
-  const runs = splitFixes(removeExcursions(sortedFixes), isJump).map(toRun);
+  const runs = splitIntoRuns(removeExcursions(splitIntoRuns(sortedFixes)).flatMap((run) => run.fixes));
   return runs.length === 0 ? [] : removeCachedFirstFix(runs.reduce(joinRuns).fixes);
 }

@@ -8,9 +8,11 @@ import { getTrackLengthM, listSegments } from './track-length';
 
 const MAX_PAUSE_MS = 12 * HOUR_MS;
 /** Later fixes can still change a point that is this recent. */
-const UNSETTLED_MS = 2 * MINUTE_MS;
+const UNSETTLED_MS = MINUTE_MS;
 /** Slow movement may yet turn out to be a walk, so it stays unsettled for longer. */
 const UNSETTLED_SLOW_MS = 45 * MINUTE_MS;
+/** Long enough for a departing car to show as driving. */
+const PAUSED_CHECKPOINT_INTERVAL_MS = 3 * MINUTE_MS;
 const MIN_UPDATE_DISTANCE_M = 20;
 const MAX_UPDATE_INTERVAL_MS = 20 * SECOND_MS;
 
@@ -72,8 +74,8 @@ function findCheckpoint(points: TrackPoint[], progress: Progress, lastFix: Fix):
   if (pausedAtMs !== null) {
     // Silence that ends on the same spot is a standstill, so a seed dated at the arrival continues the pause.
     const seed = { ...lastFix, timestampMs: pausedAtMs };
-    return lastFix.timestampMs - previousMs > UNSETTLED_MS
-      ? { distanceM, seed, untilMs: lastFix.timestampMs }
+    return lastFix.timestampMs - previousMs > PAUSED_CHECKPOINT_INTERVAL_MS
+      ? { distanceM, seed, untilMs: lastFix.timestampMs - 1 }
       : checkpoint;
   }
   const seed = findSettledPoint(points, lastFix);

@@ -7,6 +7,8 @@ import { type Bend, insertIntoBends } from './turns';
 
 /** What a car covers in 10 s at 10 km/h. Closer points add more noise than shape. */
 const MIN_SPACING_M = 28;
+/** Sparse fixes cut corners already, so fewer of them can be spared. */
+const MIN_SPARSE_SPACING_M = 20;
 const MAX_SPACING_M = 50;
 const MAX_INTERVAL_MS = 10 * SECOND_MS;
 const MIN_CORNER_DEG = 60;
@@ -16,9 +18,14 @@ const MIN_SPARSE_INTERVAL_MS = 4 * SECOND_MS;
 const CURVE_TURN_SHARE = 0.35;
 const MIN_CURVE_DEG = 5;
 
-function isBeyondNoise(segment: Segment<Fix>): boolean {
-  const minDistanceM = Math.max(MIN_SPACING_M, getScatterM(segment));
-  return getDurationMs(segment) > 0 && getDistanceM(segment.from, segment.to) > minDistanceM;
+/** Keeps fixes that are too far apart to differ by noise alone. */
+function spaceFixes(fixes: Fix[]): Fix[] {
+  const isSparse = getDurationMs(getSpan(fixes)) / fixes.length >= MIN_SPARSE_INTERVAL_MS;
+  const minSpacingM = isSparse ? MIN_SPARSE_SPACING_M : MIN_SPACING_M;
+  return thinFixes(fixes, (segment) => {
+    const minDistanceM = Math.max(minSpacingM, getScatterM(segment));
+    return getDurationMs(segment) > 0 && getDistanceM(segment.from, segment.to) > minDistanceM;
+  });
 }
 
 function listFixesWithin(fixes: Fix[], { from, to }: Segment<Fix>): Fix[] {
@@ -64,7 +71,7 @@ function interpolateCurve(fixes: Fix[], bend: Bend): Fix | null {
 
 /** Chooses the track points of a stretch without gaps. A phone that never leaves its scatter gets one point. */
 export function selectPoints(fixes: Fix[]): Fix[] {
-  const spacedFixes = thinFixes(fixes, isBeyondNoise);
+  const spacedFixes = spaceFixes(fixes);
   if (spacedFixes.length === 1) return spacedFixes;
   const lastFix = getSpan(fixes).to;
   if (lastFix.timestampMs > getSpan(spacedFixes).to.timestampMs) spacedFixes.push(lastFix);

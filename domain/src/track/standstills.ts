@@ -4,7 +4,8 @@ import { getDistanceM } from './geometry';
 import { endsOnSameSpot, getDurationMs, getScatterM, getSpan, isSlow, splitFixes, thinFixes } from './motion';
 import { listSegments, type Segment } from './track-length';
 
-const MIN_STANDSTILL_MS = MINUTE_MS;
+/** Longer than a red light or a three-point turn. */
+const MIN_STANDSTILL_MS = 90 * SECOND_MS;
 export const MIN_VISIT_MS = 5 * MINUTE_MS;
 export const MIN_PAUSE_MS = 15 * MINUTE_MS;
 /** Driving after a longer pause begins a separate trip. */
@@ -38,19 +39,27 @@ function sliceSpan(fixes: Fix[], { from, to }: Segment<Fix>): Fix[] {
   return sliceByTime(fixes, from.timestampMs, to.timestampMs);
 }
 
-/** Narrows `span` to its slow part, without the last metres of the arrival and the first of the departure. */
-function trimDriving(fixes: Fix[], span: Segment<Fix>): Segment<Fix>[] {
+function listSlowSegments(fixes: Fix[]): Segment<Fix>[] {
+  return listSegments(fixes).filter((segment) => getDurationMs(segment) > 0 && isSlow(segment));
+}
+
+/** Removes the last metres of the arrival and the first of the departure: to 10 s first, and then to the fix. */
+function trimDriving(fixes: Fix[], span: Segment<Fix>): Segment<Fix> | null {
   const samples = thinFixes(sliceSpan(fixes, span), (segment) => getDurationMs(segment) >= SPEED_INTERVAL_MS);
-  const slowSegments = listSegments([...new Set([...samples, span.to])]).filter(isSlow);
-  if (slowSegments.length === 0) return [];
-  const { from: first, to: last } = getSpan(slowSegments);
-  return [{ from: span.from === fixes[0] ? span.from : first.from, to: span.to === fixes.at(-1) ? span.to : last.to }];
+  const slowIntervals = listSlowSegments([...samples, span.to]);
+  if (slowIntervals.length === 0) return null;
+
+  const { from: firstInterval, to: lastInterval } = getSpan(slowIntervals);
+  const { from } = listSlowSegments(sliceSpan(fixes, firstInterval))[0] ?? firstInterval;
+  const { to } = listSlowSegments(sliceSpan(fixes, lastInterval)).at(-1) ?? lastInterval;
+  // No arrival precedes the first fix, and no departure follows the last.
+  return { from: span.from === fixes[0] ? span.from : from, to: span.to === fixes.at(-1) ? span.to : to };
 }
 
 /** Lists the spans without driving: the phone stands, is carried, or crawls in a queue. */
 function listSlowSpans(fixes: Fix[]): Segment<Fix>[] {
   const waypoints = [...thinFixes(fixes, hasMoved), ...fixes.slice(-1)];
-  return splitFixes(waypoints, isDriven).flatMap((part) => trimDriving(fixes, getSpan(part)));
+  return splitFixes(waypoints, isDriven).flatMap((part) => trimDriving(fixes, getSpan(part)) ?? []);
 }
 
 /** Lists the spans of 5 minutes or more in which the phone itself does not move. */
