@@ -1,4 +1,5 @@
 import { signInWithPassword } from '../../mobile/src/features/auth/services/auth.service';
+import { registerRecordingTask } from '../../mobile/src/features/tracking/services/recording-task';
 import { createSession } from '../../mobile/src/session/create-session';
 import type { Session } from '../../mobile/src/session/session.types';
 import { DEMO_LOGIN } from '../demo/login';
@@ -36,6 +37,7 @@ export async function createPreview(options: PreviewOptions): Promise<Preview> {
   services.files.inlineImages();
 
   const session = createSession(services);
+  registerRecordingTask(session);
   if (account !== 'none') await signInWithPassword(session, account === 'demo' ? DEMO_LOGIN : NEW_ACCOUNT_LOGIN);
   return { services, session, controls: createPhoneControls(services), server };
 }

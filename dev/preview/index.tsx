@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../mobile/src/App';
 import { ControlPanel } from './ControlPanel';
 import { createPreview } from './create-preview';
+import { loadSystemFont } from './load-system-font';
 import { PhoneScreen } from './PhoneScreen';
 import { parsePreviewOptions } from './preview-options';
 
@@ -13,6 +14,7 @@ async function startPreview(): Promise<void> {
   const preview = await createPreview(options);
   const isFramed = options.frame !== 'none';
   window.preview = preview;
+  await loadSystemFont();
 
   registerRootComponent(() => (
     <div className={isFramed ? 'stage framed' : 'stage'}>

@@ -1,5 +1,4 @@
 import { Drive } from '@veilogg/domain/test/drives';
-import type { Fix } from '@veilogg/domain/track';
 import type { LocationAccess } from '../../mobile/src/platform/location/location.types';
 import { listDrivePoints } from '../demo/drive-points';
 import { DEMO_DRIVES } from '../demo/drives';
@@ -36,8 +35,7 @@ export interface PhoneControls {
 export function createPhoneControls({ appState, clock, location, network }: FakeHeadlessServices): PhoneControls {
   return {
     async driveRoute(driveName) {
-      const points = listDrivePoints(DEMO_DRIVES[driveName], clock.getNowMs());
-      const fixes: Fix[] = points.map(({ isAfterGap, ...point }) => ({ ...point, speedMps: null }));
+      const fixes = listDrivePoints(DEMO_DRIVES[driveName], clock.getNowMs());
       const batchSize = Math.ceil(fixes.length / BATCHES_PER_DRIVE);
       for (let index = 0; index < fixes.length; index += batchSize) {
         await location.deliverFixes(fixes.slice(index, index + batchSize));

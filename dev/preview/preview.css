@@ -3,7 +3,7 @@
   flex: 1;
   min-width: 0;
   font:
-    14px/1.5 system-ui,
+    14px/1.5 Roboto,
     sans-serif;
 }
 .stage.framed {

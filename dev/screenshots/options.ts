@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { ColorScheme } from '../../mobile/src/theme/colors';
 
-export const DEFAULT_OUTPUT_DIRECTORY = path.join(__dirname, '../output');
+const DEFAULT_OUTPUT_DIRECTORY = path.join(__dirname, '../output');
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 

@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
-import { ConfirmProvider } from '../components/ui';
+import { ConfirmProvider, OverlayHost } from '../components/ui';
 import { AUTH_SCREENS } from '../features/auth/routes';
 import { SessionFailedScreen } from '../features/auth/screens/SessionFailedScreen';
 import { VerifyEmailScreen } from '../features/auth/screens/VerifyEmailScreen';
@@ -39,12 +38,14 @@ export function RootNavigator(): ReactElement {
   const { colorScheme } = useTheme();
   return (
     <NavigationContainer key={status} theme={createNavigationTheme(colorScheme)} onReady={systemUi.hideSplashScreen}>
-      <ConfirmProvider>
-        {/* Sheets render in this host, where they can navigate and open a confirmation. */}
-        <Portal.Host>
-          <SessionStack status={status} />
-        </Portal.Host>
-      </ConfirmProvider>
+      <OverlayHost>
+        <ConfirmProvider>
+          {/* Sheets render in the inner host, so that a confirmation can open above one. */}
+          <OverlayHost>
+            <SessionStack status={status} />
+          </OverlayHost>
+        </ConfirmProvider>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

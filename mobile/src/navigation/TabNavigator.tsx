@@ -2,13 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/ui';
+import { AppText, Icon } from '../components/ui';
 import { ReportsScreen } from '../features/reports/screens/ReportsScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { SyncFailureToast } from '../features/sync/components/SyncFailureToast';
+import { TrackingEffects } from '../features/tracking/components/TrackingEffects';
 import { HomeScreen } from '../features/tracking/screens/HomeScreen';
 import { LogbookScreen } from '../features/trips/screens/LogbookScreen';
-import { useTheme } from '../theme';
 import type { TabParamList } from './root-stack';
 
 const TAB_BAR_HEIGHT = 58;
@@ -18,7 +18,6 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <>
@@ -28,11 +27,12 @@ export function TabNavigator(): ReactElement {
           title: t(`tabs.${name}`),
           // The default label on iOS ends in "tab, 1 of 4" in every language.
           tabBarAccessibilityLabel: t(`tabs.${name}`),
-          tabBarInactiveTintColor: colors.secondary,
-          // Four enlarged labels do not fit side by side. iOS magnifies a tab on a long press instead.
-          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+          tabBarLabel: ({ focused, children }) => (
+            <AppText variant="tab" color={focused ? 'link' : 'secondary'} numberOfLines={1}>
+              {children}
+            </AppText>
+          ),
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
           tabBarIcon: ({ focused }) => (
             <Icon
@@ -48,6 +48,7 @@ export function TabNavigator(): ReactElement {
         <Tabs.Screen name="Reports" component={ReportsScreen} />
         <Tabs.Screen name="Settings" component={SettingsScreen} />
       </Tabs.Navigator>
+      <TrackingEffects />
       <SyncFailureToast />
     </>
   );

@@ -17,6 +17,7 @@ export const TEXT_VARIANTS = {
   body: { fontSize: 15, lineHeight: 22, fontWeight: '400', letterSpacing: 0, maxScale: 2 },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '600', letterSpacing: 0, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400', letterSpacing: 0, maxScale: 2 },
+  tab: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 0, maxScale: 1.15 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -68,7 +68,7 @@ function RecordForm<EditedRecord extends SyncedRecord, Values extends FieldValue
       icon="trash-outline"
       label={t('delete')}
       color="error"
-      onPress={() => deleteRecord(buildDeletion(record))}
+      onPress={() => void deleteRecord(buildDeletion(record))}
     />
   );
   const saveButton = <Button label={t('save')} isLoading={commit.isPending} onPress={form.handleSubmit(saveRecord)} />;

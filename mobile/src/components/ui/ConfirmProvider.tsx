@@ -1,14 +1,15 @@
 import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { useRequiredContext } from '../../providers/use-required-context';
 import { RADIUS, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column } from './Layout';
+import { Overlay, useOverlayMaxHeight } from './Overlay';
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
@@ -23,9 +24,10 @@ interface ConfirmDialogProps extends Confirmation {
 function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer } = props;
   const { t } = useTranslation();
+  const maxHeight = useOverlayMaxHeight();
   return (
-    <Portal>
-      <Dialog visible testID="confirm-dialog" onDismiss={() => onAnswer(false)} style={styles.dialog}>
+    <Overlay>
+      <Dialog visible testID="confirm-dialog" onDismiss={() => onAnswer(false)} style={[styles.dialog, { maxHeight }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="figure">
             {title}
@@ -41,7 +43,7 @@ function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
           </Column>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -53,7 +55,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
 
   const confirm = useCallback<Confirm>(async (confirmation) => {
-    Keyboard.dismiss();
     const isConfirmed = await new Promise<boolean>((onAnswer) => setDialog({ ...confirmation, onAnswer }));
     setDialog(null);
     return isConfirmed;
@@ -73,7 +74,7 @@ export function useConfirm(): Confirm {
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 400, maxHeight: '90%', borderRadius: RADIUS.card },
+  dialog: { alignSelf: 'center', width: '88%', maxWidth: 400, borderRadius: RADIUS.card },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
   actions: { marginTop: SPACING.md },
 });

@@ -28,7 +28,13 @@ export function IconTile({ name, tone = 'info', size = 40 }: IconTileProps): Rea
   const { foreground, surface } = TONE_COLORS[tone];
   const shape = { width: size, height: size, borderRadius: size * 0.35 };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: colors[surface], borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.tile,
+        shape,
+        { backgroundColor: colors[surface], borderColor: tone === 'info' ? colors.summaryBorder : colors.border },
+      ]}
+    >
       <Icon name={name} size={size / 2} color={foreground} />
     </View>
   );

@@ -1,13 +1,14 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { Overlay, useOverlayMaxHeight } from './Overlay';
 
 interface SheetProps {
   title: string;
@@ -22,12 +23,15 @@ export function Sheet({ title, onDismiss, footer, children }: SheetProps): React
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const surface = { backgroundColor: colors.background, paddingBottom: Math.max(insets.bottom, keyboardHeight) };
-
-  useEffect(() => Keyboard.dismiss(), []);
+  const surface = {
+    maxHeight: useOverlayMaxHeight(),
+    backgroundColor: colors.background,
+    borderColor: colors.border,
+    paddingBottom: Math.max(insets.bottom, keyboardHeight),
+  };
 
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         onDismiss={onDismiss}
@@ -46,7 +50,7 @@ export function Sheet({ title, onDismiss, footer, children }: SheetProps): React
         </ScrollView>
         {footer ? <Column style={styles.content}>{footer}</Column> : null}
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -56,7 +60,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    maxHeight: '96%',
+    borderWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },

@@ -14,7 +14,8 @@ export function Touchable({ children, style, ...rippleProps }: TouchableProps): 
   return (
     <TouchableRipple
       role="button"
-      rippleColor={colors.pressed}
+      // Android clips a ripple to rounded corners only when it is drawn in the foreground.
+      background={{ color: colors.pressed, foreground: true }}
       underlayColor={colors.pressed}
       style={[styles.clipped, style]}
       {...rippleProps}

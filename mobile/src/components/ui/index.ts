@@ -21,6 +21,7 @@ export * from './Layout';
 export * from './ListRow';
 export * from './Logo';
 export * from './MonthSwitcher';
+export * from './Overlay';
 export * from './QueryView';
 export * from './Screen';
 export * from './ScreenHeader';

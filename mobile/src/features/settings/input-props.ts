@@ -6,8 +6,8 @@ const NAME_PROPS = { ...NEXT_INPUT_PROPS, autoCapitalize: 'words', autoCorrect: 
 /** The keyboard and autofill settings of the fields that both Settings and Onboarding show. */
 export const INPUT_PROPS = {
   personName: { ...NAME_PROPS, autoComplete: 'name' },
-  postalAddress: { ...NAME_PROPS, autoComplete: 'postal-address' },
-  organisationName: { ...NAME_PROPS, autoComplete: 'organization' },
+  postalAddress: { ...NAME_PROPS, autoComplete: 'postal-address', textContentType: 'fullStreetAddress' },
+  organisationName: { ...NAME_PROPS, textContentType: 'organizationName' },
   regNo: { autoComplete: 'off', autoCapitalize: 'characters', autoCorrect: false, placeholder: 'AB 12345' },
   // Autofill would offer the driver's own address.
   recipientEmail: { autoComplete: 'off', autoCapitalize: 'none', autoCorrect: false, inputMode: 'email' },

@@ -16,7 +16,8 @@ export function useAddressSearch(text: string): UseQueryResult<Place[] | null> {
     queryKey: ['addressSearch', query],
     queryFn: async ({ signal }) => {
       if (query.length < MIN_QUERY_LENGTH || query.length > LIMITS.maxAddressLength) return null;
-      return api.requestJson('get', '/geo/search', { query: { q: query }, signal });
+      const { results } = await api.requestJson('get', '/geo/search', { query: { q: query }, signal });
+      return results;
     },
     placeholderData: keepPreviousData,
     gcTime: 0,

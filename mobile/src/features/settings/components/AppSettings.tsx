@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, Section, ToggleRow } from '../../../components/ui';
+import { ListCard, ListRow, Section } from '../../../components/ui';
 import { usePreference } from '../../../preferences/use-preference';
 import { useSyncSummary } from '../../sync/hooks/use-sync-summary';
-import { useRequestNotificationPermission } from '../../tracking/hooks/use-request-notification-permission';
 import { ChoiceRow } from './ChoiceRow';
+import { MonthlyReminderRow } from './MonthlyReminderRow';
 
 const LANGUAGE_CHOICES = ['system', 'nb', 'en'] as const;
 const APPEARANCE_CHOICES = ['system', 'light', 'dark'] as const;
@@ -14,26 +14,13 @@ export function AppSettings(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'app' });
   const { navigate } = useNavigation();
   const syncSummary = useSyncSummary();
-  const requestNotificationPermission = useRequestNotificationPermission();
   const [language, setLanguage] = usePreference('language');
   const [appearance, setAppearance] = usePreference('appearance');
-  const [monthlyReminder, setMonthlyReminder] = usePreference('monthlyReminder');
-
-  function toggleMonthlyReminder(isEnabled: boolean): void {
-    setMonthlyReminder(isEnabled);
-    if (isEnabled) requestNotificationPermission.mutate();
-  }
 
   return (
     <Section title={t('title')}>
       <ListCard>
-        <ToggleRow
-          icon="notifications-outline"
-          title={t('monthlyReminder')}
-          subtitle={t('monthlyReminderHint')}
-          isChecked={monthlyReminder}
-          onChange={toggleMonthlyReminder}
-        />
+        <MonthlyReminderRow />
         <ChoiceRow
           icon="language-outline"
           title={t('language')}

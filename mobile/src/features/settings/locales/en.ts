@@ -77,6 +77,7 @@ export const en = {
     title: 'App',
     monthlyReminder: 'Monthly reminder',
     monthlyReminderHint: 'When last month’s work trips are unsent.',
+    notificationsDenied: 'The reminder cannot appear until you allow notifications from Veilogg.',
     language: 'Language',
     appearance: 'Appearance',
     system: 'Automatic',

@@ -79,6 +79,7 @@ export const nb: typeof en = {
     title: 'Appen',
     monthlyReminder: 'Månedlig påminnelse',
     monthlyReminderHint: 'Når forrige måneds jobbturer ikke er sendt.',
+    notificationsDenied: 'Påminnelsen vises ikke før du tillater varsler fra Veilogg.',
     language: 'Språk',
     appearance: 'Utseende',
     system: 'Automatisk',
