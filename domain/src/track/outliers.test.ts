@@ -134,3 +134,7 @@ it('replaces a lone first fix from long before the others with a warning', () =>
 it('keeps every fix at 195 km/h', () => {
   expect(removeOutliers(new Drive().drive(3250, 195).fixes)).toHaveLength(61);
 });
+
+it('keeps the driving on both sides of a stretch at 215 km/h', () => {
+  expect(buildDriveTrack(new Drive().drive(3000).drive(10_000, 215).drive(3000)).gpsDistanceKm).toBe(16);
+});

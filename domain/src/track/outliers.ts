@@ -5,6 +5,7 @@ import { endsOnSameSpot, getDurationMs, getSpan, getSpeedKmh, isSlow, splitFixes
 import { getTrackLengthM, type Segment } from './track-length';
 
 const MAX_SPEED_KMH = 200;
+const CAR_TOP_SPEED_KMH = 260;
 /** Less movement than this is noise. */
 const MIN_TRAVEL_M = 50;
 /** Fixes that keep travelling for longer than this are real, whatever jumps surround them. */
@@ -83,18 +84,24 @@ function findFreeze(earlier: Run, later: Run): Fix | null {
   return isPlausible && later.travelM > 0 ? freeze : null;
 }
 
+/** The fixes of a car that exceeds 200 km/h are discarded, but the driving on both sides of them is real. */
+function isSpeeding(jump: Segment<Fix>, adjacentRun: Run): boolean {
+  return adjacentRun.travelM > 0 && getDurationMs(jump) > MINUTE_MS / 2 && getSpeedKmh(jump) < CAR_TOP_SPEED_KMH;
+}
+
 /** Resolves a jump that the position does not return from. */
 function joinRuns(earlier: Run, later: Run): Run {
-  if (!isJump({ from: earlier.to, to: later.from })) return toRun([...earlier.fixes, ...later.fixes]);
+  const jump = { from: earlier.to, to: later.from };
+  if (!isJump(jump)) return toRun([...earlier.fixes, ...later.fixes]);
 
   const freeze = findFreeze(earlier, later);
   if (freeze) return toRun([...sliceByTime(earlier.fixes, -Infinity, freeze.timestampMs), ...later.fixes]);
 
   // A run that travels less than the jump would add is wrong.
   const [weaker, stronger] = compareCredibility(earlier, later) < 0 ? [earlier, later] : [later, earlier];
-  if (weaker.travelM < getDistanceM(earlier.to, later.from)) return stronger;
+  if (weaker.travelM < getDistanceM(jump.from, jump.to) && !isSpeeding(jump, weaker)) return stronger;
 
-  // Both runs are real, and the phone has corrected its position.
+  // Both runs are real, so the track continues at the first fix that is within reach.
   return toRun([...earlier.fixes, ...later.fixes.filter((fix) => !isJump({ from: earlier.to, to: fix }))]);
 }
 
