@@ -9,6 +9,8 @@ export default defineConfig({
   envPrefix: 'EXPO_PUBLIC_MAPBOX_TOKEN',
   // The server replaces this placeholder with a nonce in each response.
   html: { cspNonce: '__CSP_NONCE__' },
+  // Mapbox GL is one chunk of 1.8 MB, which only a trip's map loads.
+  build: { chunkSizeWarningLimit: 2000 },
   server: {
     port: 5173,
     strictPort: true,

@@ -11,7 +11,7 @@ export function App(): ReactElement {
     <ThemeProvider>
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
-        <Notifications position="bottom-left" limit={3} containerWidth={400} />
+        <Notifications position="top-center" limit={3} containerWidth={440} />
       </QueryClientProvider>
     </ThemeProvider>
   );

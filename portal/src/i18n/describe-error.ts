@@ -11,6 +11,6 @@ function hasMessage(code: string): code is keyof typeof en.errors {
 /** Returns the sentence that the user sees for a failed request. */
 export function describeError(error: Error): string {
   const code = error instanceof ApiError ? error.code : 'unexpected';
-  if (isSendErrorCode(code)) return describeSendError(code, getLanguage(i18next));
-  return i18next.t(`errors.${hasMessage(code) ? code : 'unexpected'}`);
+  if (hasMessage(code)) return i18next.t(`errors.${code}`);
+  return isSendErrorCode(code) ? describeSendError(code, getLanguage(i18next)) : i18next.t('errors.unexpected');
 }

@@ -3,16 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoTrailSignOutline, IoWarningOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
+import { Card } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
+import { Page } from '../components/ui/Page';
 
 export function NotFoundPage(): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={IoTrailSignOutline} title={t('notFound.title')} description={t('notFound.message')}>
-      <Button component={Link} to="/logbook">
-        {t('notFound.action')}
-      </Button>
-    </EmptyState>
+    <Page title={t('notFound.heading')}>
+      <Card>
+        <EmptyState icon={IoTrailSignOutline} title={t('notFound.title')} description={t('notFound.message')}>
+          <Button component={Link} to="/logbook">
+            {t('notFound.action')}
+          </Button>
+        </EmptyState>
+      </Card>
+    </Page>
   );
 }
 

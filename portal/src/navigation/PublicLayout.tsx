@@ -21,7 +21,7 @@ export function PublicLayout(): ReactElement {
           </Group>
         </Group>
       </header>
-      <main className={classes.main}>
+      <main className={classes.publicMain}>
         <Outlet />
       </main>
     </>

@@ -18,7 +18,7 @@
   }
 
   @media (80rem <= width < 105rem) {
-    &:has(~ main [data-side-panel]) {
+    body:has([data-side-panel]) & {
       width: 6rem;
     }
   }
@@ -75,6 +75,7 @@
   .link {
     flex-direction: column;
     gap: 0.125rem;
+    margin-inline: -0.25rem;
     padding: 0.5rem 0;
     font-size: 0.6875rem;
     font-weight: 500;

@@ -15,7 +15,7 @@ import { NavLink } from 'react-router';
 import { Wordmark } from '../components/ui/Wordmark';
 import { useAccount } from '../features/account/hooks/use-account';
 import { signOut } from '../features/auth/services/auth.service';
-import { useMonthParam } from '../hooks/use-month-param';
+import { useLastViewedMonth } from '../hooks/use-month-param';
 import { hasUnsavedChanges, useConfirmDiscard } from '../hooks/use-unsaved-changes';
 import classes from './Sidebar.module.css';
 
@@ -31,7 +31,7 @@ function SidebarLink({ to, icon: Icon, label }: { to: string; icon: IconType; la
 export function Sidebar(): ReactElement {
   const { t } = useTranslation();
   const { email, profile } = useAccount();
-  const month = useMonthParam();
+  const month = useLastViewedMonth();
   const confirmDiscard = useConfirmDiscard();
 
   async function requestSignOut(): Promise<void> {

@@ -1,12 +1,10 @@
 .app {
-  --side-panel-width: 30rem;
-
   display: grid;
   grid-template-columns: auto minmax(0, 1fr);
   min-height: 100dvh;
 
   @media (width >= 80rem) {
-    &:has([data-side-panel]) {
+    body:has([data-side-panel]) & {
       padding-right: var(--side-panel-width);
     }
   }
@@ -17,9 +15,18 @@
 }
 
 .main {
+  width: 100%;
+  max-width: 92rem;
+  margin-inline: auto;
   padding: 1.75rem clamp(1rem, 2vw, 2rem) 6rem;
   outline: none;
   container-type: inline-size;
+}
+
+.publicMain {
+  max-width: 64.5rem;
+  padding-inline: 1rem;
+  composes: main;
 }
 
 .publicHeader {

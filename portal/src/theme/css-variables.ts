@@ -17,7 +17,7 @@ function createColorVariables(colors: Colors): Record<string, string> {
     '--mantine-color-default-border': colors['field-border'],
     '--mantine-color-blue-filled': colors.primary,
     '--mantine-color-blue-filled-hover': colors['primary-hover'],
-    '--mantine-color-blue-light': colors.summary,
+    '--mantine-color-blue-light': colors['link-surface'],
     '--mantine-color-blue-light-hover': colors.inset,
     '--mantine-color-blue-light-color': colors.link,
     '--mantine-color-red-filled': colors.destructive,

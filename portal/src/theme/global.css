@@ -1,4 +1,6 @@
 body {
+  --side-panel-width: 30rem;
+
   background: var(--color-background);
   font-variant-numeric: tabular-nums;
   overflow-wrap: break-word;
@@ -10,7 +12,7 @@ svg {
 
 [data-tone='info'] {
   --tone-color: var(--color-link);
-  --tone-surface: var(--color-summary);
+  --tone-surface: var(--color-link-surface);
 }
 
 [data-tone='neutral'] {
@@ -31,4 +33,9 @@ svg {
 [data-tone='error'] {
   --tone-color: var(--color-error);
   --tone-surface: var(--color-error-surface);
+}
+
+/* A field's error takes the place of its hint. */
+.mantine-InputWrapper-description:has(+ .mantine-InputWrapper-error) {
+  display: none;
 }

@@ -1,6 +1,7 @@
-import { Box } from '@mantine/core';
+import { Box, Button } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import { IoAlertCircle, IoCheckmarkCircle, IoInformationCircle, IoWarning } from 'react-icons/io5';
+import { Link } from 'react-router';
 import classes from './ui.module.css';
 
 const ICONS = { info: IoInformationCircle, success: IoCheckmarkCircle, warning: IoWarning, error: IoAlertCircle };
@@ -21,5 +22,13 @@ export function Banner({ tone, action, children }: BannerProps): ReactElement {
       </Box>
       {action}
     </div>
+  );
+}
+
+export function BannerLink({ to, label }: { to: string; label: string }): ReactElement {
+  return (
+    <Button component={Link} to={to} size="xs" variant="default">
+      {label}
+    </Button>
   );
 }

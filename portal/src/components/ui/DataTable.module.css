@@ -6,7 +6,7 @@
 
   th,
   td {
-    padding: 0.4rem 0.5rem;
+    padding: 0.35rem clamp(0.375rem, 1.1cqw, 0.875rem);
     text-align: left;
     white-space: nowrap;
 
@@ -43,6 +43,14 @@
       background: var(--color-summary);
     }
 
+    &[data-struck-out='true'] {
+      color: var(--color-secondary-text);
+
+      [data-numeric] {
+        text-decoration: line-through;
+      }
+    }
+
     /* Keeps a focused control clear of the sticky table head and the selection bar. */
     :is(a, button, input) {
       scroll-margin-block: 4rem 7rem;
@@ -74,5 +82,17 @@
 @container (width < 58rem) {
   .table [data-optional] {
     display: none;
+  }
+}
+
+/* On a phone the table scrolls sideways, at the cost of its sticky head. */
+@container (width < 36rem) {
+  .frame {
+    position: relative;
+    overflow-x: auto;
+  }
+
+  .table {
+    min-width: 42rem;
   }
 }

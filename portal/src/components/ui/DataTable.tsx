@@ -6,5 +6,9 @@ import classes from './DataTable.module.css';
  * `data-optional` (hidden in a narrow container).
  */
 export function DataTable(props: ComponentProps<'table'> & { 'aria-label': string }): ReactElement {
-  return <table className={classes.table} {...props} />;
+  return (
+    <div className={classes.frame}>
+      <table className={classes.table} {...props} />
+    </div>
+  );
 }

@@ -20,7 +20,7 @@ export function EmptyState({ icon, tone, title, description, children }: EmptySt
       <Text fw={700} size="lg" mt="xs">
         {title}
       </Text>
-      <Text c="dimmed" size="sm" maw={420}>
+      <Text c="dimmed" size="sm" maw={420} textWrap="balance">
         {description}
       </Text>
       {children && (

@@ -11,7 +11,7 @@
   container-type: inline-size;
 
   @media (width < 80rem) {
-    box-shadow: 0 0 0 100vw rgb(0 0 0 / 30%);
+    box-shadow: 0 0 4rem rgb(0 0 0 / 35%);
   }
 }
 

@@ -1,5 +1,6 @@
 import { Box, Text, Title } from '@mantine/core';
 import { type KeyboardEvent, type ReactElement, type ReactNode, useEffect, useId, useRef } from 'react';
+import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { IoClose } from 'react-icons/io5';
 import { useFocusRestoration } from '../../hooks/use-focus-restoration';
@@ -29,7 +30,7 @@ export function SidePanel({ title, subtitle, footer, onClose, children }: SidePa
     if (!hasOpenDropdown) onClose();
   }
 
-  return (
+  return createPortal(
     <aside
       ref={panelRef}
       className={classes.panel}
@@ -51,6 +52,7 @@ export function SidePanel({ title, subtitle, footer, onClose, children }: SidePa
       </div>
       <div className={classes.body}>{children}</div>
       {footer && <div className={classes.footer}>{footer}</div>}
-    </aside>
+    </aside>,
+    document.body,
   );
 }

@@ -2,7 +2,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: flex-end;
-  gap: 0.75rem 2.5rem;
+  gap: 0.75rem 2.75cqw;
   margin: 0;
   padding: 1.125rem 1.5rem;
   border: 1px solid var(--color-summary-border);
@@ -17,23 +17,24 @@
 
   dd {
     margin: 0;
-    font-size: 1.125rem;
+    font-size: clamp(0.9375rem, 1.8cqw, 1.125rem);
     font-weight: 700;
-    line-height: 1.8;
+    line-height: 2rem;
   }
 
   .main {
     flex-grow: 1;
 
     dd {
-      font-size: 2.75rem;
+      font-size: clamp(2rem, 4cqw, 2.75rem);
       letter-spacing: -0.02em;
-      line-height: 1.15;
+      /* Fixed, so that the content below stays put when the side panel opens. */
+      line-height: 3.125rem;
     }
   }
 }
 
-@container (width < 54rem) {
+@container (width < 47rem) {
   .card {
     justify-content: space-between;
     column-gap: 1rem;

@@ -1,6 +1,7 @@
 import 'mapbox-gl/dist/mapbox-gl.css';
 import type { TrackPoint } from '@veilogg/domain/records';
 import { getBounds } from '@veilogg/domain/track';
+import i18next from 'i18next';
 import type { Map as MapboxMap } from 'mapbox-gl';
 import mapboxgl from 'mapbox-gl/dist/mapbox-gl-csp.js';
 import workerUrl from 'mapbox-gl/dist/mapbox-gl-csp-worker.js?url';
@@ -29,6 +30,11 @@ export function createMap({ container, accessToken, colorScheme, points }: MapOp
     fitBoundsOptions: { padding: 36, maxZoom: 15 },
     scrollZoom: false,
     dragRotate: false,
+    locale: {
+      'Map.Title': i18next.t('map:title'),
+      'NavigationControl.ZoomIn': i18next.t('map:zoomIn'),
+      'NavigationControl.ZoomOut': i18next.t('map:zoomOut'),
+    },
     performanceMetricsCollection: false,
   });
   map.addControl(new mapboxgl.NavigationControl({ showCompass: false }));

@@ -11,6 +11,9 @@ export const en = {
   deleteQuestion: 'Delete {{name}}?',
   itemDeleted: '{{name}} is deleted',
   clearSearch: 'Clear search',
+  dateFormat: 'dd.mm.yyyy',
+  timeFormat: 'hh:mm',
+  openCalendar: 'Open the calendar',
   loading: 'Loading',
   loadFailed: 'This could not be loaded',
   previousMonth: 'Previous month',
@@ -39,6 +42,7 @@ export const en = {
     cancel: 'Keep editing',
   },
   notFound: {
+    heading: 'Not found',
     title: 'This page does not exist',
     message: 'The address may be mistyped or out of date.',
     action: 'Go to the logbook',

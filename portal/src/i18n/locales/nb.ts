@@ -13,6 +13,9 @@ export const nb: typeof en = {
   deleteQuestion: 'Slette {{name}}?',
   itemDeleted: '{{name}} er slettet',
   clearSearch: 'Tøm søket',
+  dateFormat: 'dd.mm.åååå',
+  timeFormat: 'tt:mm',
+  openCalendar: 'Åpne kalenderen',
   loading: 'Laster',
   loadFailed: 'Dette kunne ikke lastes inn',
   previousMonth: 'Forrige måned',
@@ -41,6 +44,7 @@ export const nb: typeof en = {
     cancel: 'Fortsett å redigere',
   },
   notFound: {
+    heading: 'Ikke funnet',
     title: 'Denne siden finnes ikke',
     message: 'Adressen kan være feilskrevet eller utdatert.',
     action: 'Gå til kjøreboken',

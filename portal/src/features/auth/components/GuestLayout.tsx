@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Location, Navigate, Outlet, useLocation } from 'react-router';
 import { useUserId } from '../hooks/use-user-id';
 

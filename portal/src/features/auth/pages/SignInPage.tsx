@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { EmailField } from '../../../components/ui/EmailField';
 import { useEditor } from '../../../hooks/use-editor';
+import { useLanguage } from '../../../i18n/use-format';
 import { AuthForm } from '../components/AuthForm';
 import { AuthLink } from '../components/AuthLink';
 import { AuthPage } from '../components/AuthPage';
@@ -13,6 +14,7 @@ import { signIn } from '../services/auth.service';
 
 export function SignInPage(): ReactElement {
   const { t } = useTranslation('auth');
+  const language = useLanguage();
   const editor = useEditor({
     storedValues: { email: '', password: '' },
     validate: ({ values }) =>
@@ -20,7 +22,7 @@ export function SignInPage(): ReactElement {
         email: checkEmail(normaliseEmail(values.email)),
         password: checkRequiredText(values.password, LIMITS.maxPasswordLength),
       }),
-    save: ({ values }) => signIn(values),
+    save: ({ values }) => signIn(values, language),
   });
   const { form } = editor;
 

@@ -7,13 +7,17 @@ import { clearToken, getToken, setToken } from '../../../api/session';
 
 const TOKEN_RENEWAL_AGE_MS = DAY_MS;
 
-export interface Credentials {
+interface Credentials {
   email: string;
   password: string;
 }
 
-export async function signIn({ email, password }: Credentials): Promise<void> {
-  const { token } = await readBody(api.POST('/auth/login', { body: { email: normaliseEmail(email), password } }));
+export async function signIn({ email, password }: Credentials, language: Language): Promise<void> {
+  const { token, account } = await readBody(
+    api.POST('/auth/login', { body: { email: normaliseEmail(email), password } }),
+  );
+  // The code from the registration may have expired.
+  if (!account.isEmailVerified) await requestCode(email, language);
   setToken(token);
 }
 

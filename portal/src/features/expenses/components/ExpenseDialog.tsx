@@ -4,6 +4,7 @@ import { formatPlainDecimal } from '@veilogg/domain/format';
 import { type Expense, EXPENSE_KINDS, type Trip, UNSAVED } from '@veilogg/domain/records';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DateField } from '../../../components/ui/DateTimeFields';
 import { FormDialog } from '../../../components/ui/FormDialog';
 import { useEditor } from '../../../hooks/use-editor';
 import { useLanguage } from '../../../i18n/use-format';
@@ -56,7 +57,7 @@ export function ExpenseDialog({ trip, expense, droppedReceipt, onClose }: Expens
           data-autofocus
           {...form.getInputProps('amountNok')}
         />
-        <TextInput label={t('date')} type="date" {...form.getInputProps('date')} />
+        <DateField label={t('date')} {...form.getInputProps('date')} />
       </Group>
       {expense.fromSuggestion && (
         <PriceHints

@@ -39,7 +39,8 @@ export function ReceiptDropzone({
         p="sm"
         accept={{ 'image/*': [] }}
         loading={shrink.isPending}
-        inputProps={{ 'aria-label': label }}
+        role="button"
+        inputProps={{ style: { display: 'none' } }}
         onDrop={selectFiles}
         onReject={() => setErrorCode('unreadable')}
       >

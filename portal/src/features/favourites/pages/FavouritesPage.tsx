@@ -28,12 +28,7 @@ export function FavouritesPage(): ReactElement {
     </AddButton>
   );
   return (
-    <Page
-      title={t('common:navigation.favourites')}
-      description={t('description')}
-      actions={addButton}
-      maxWidthPx={1000}
-    >
+    <Page title={t('common:navigation.favourites')} description={t('description')} actions={addButton}>
       {favourites.length > 0 && (
         <Group>
           <SearchField label={t('search')} value={searchText} onChange={setSearchText} />

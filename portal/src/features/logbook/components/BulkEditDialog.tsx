@@ -1,6 +1,6 @@
 import { Select, Text, TextInput } from '@mantine/core';
-import { tagRecords, TRIP_TYPES, type Trip, type TripType } from '@veilogg/domain/records';
-import { editTrips } from '@veilogg/domain/trips';
+import { TRIP_TYPES, type Trip, type TripType } from '@veilogg/domain/records';
+import { editTrips, type TripEdit } from '@veilogg/domain/trips';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../../components/ui/FormDialog';
@@ -9,8 +9,8 @@ import { useEditor } from '../../../hooks/use-editor';
 import { useAccount } from '../../account/hooks/use-account';
 import { FavouriteSelect } from '../../favourites/components/FavouriteSelect';
 import { VehicleSelect } from '../../settings/components/VehicleSelect';
-import { commitChanges } from '../../sync/services/commit.service';
 import { useConfirmReportedEdit } from '../../trips/hooks/use-confirm-reported-edit';
+import { saveTripEdit } from '../../trips/services/trip-edit.service';
 
 interface BulkEditValues {
   purpose: string;
@@ -25,6 +25,15 @@ interface BulkEditDialogProps {
   onClose: () => void;
 }
 
+function toTripEdit({ purpose, type, favouriteId, vehicleId }: BulkEditValues): TripEdit {
+  return {
+    purpose: purpose.trim() || undefined,
+    type: type ?? undefined,
+    favouriteId: favouriteId ?? undefined,
+    vehicleId: vehicleId ?? undefined,
+  };
+}
+
 export function BulkEditDialog({ trips, onSaved, onClose }: BulkEditDialogProps): ReactElement {
   const { t } = useTranslation(['logbook', 'trips']);
   const account = useAccount();
@@ -32,21 +41,11 @@ export function BulkEditDialog({ trips, onSaved, onClose }: BulkEditDialogProps)
   // Saved trips can leave the filter, and so `trips`.
   const [tripCount] = useState(trips.length);
 
-  function applyValues({ purpose, type, favouriteId, vehicleId }: BulkEditValues): ReturnType<typeof editTrips> {
-    const edit = {
-      purpose: purpose.trim() || undefined,
-      type: type ?? undefined,
-      favouriteId: favouriteId ?? undefined,
-      vehicleId: vehicleId ?? undefined,
-    };
-    return editTrips(trips, edit, account);
-  }
-
   const editor = useEditor<BulkEditValues>({
     storedValues: { purpose: '', type: null, favouriteId: null, vehicleId: null },
-    validate: ({ values }) => applyValues(values).issues,
-    confirmSave: ({ values }) => confirmReportedEdit(applyValues(values).changedTrips),
-    save: ({ values }) => commitChanges({ upserts: tagRecords('trip', applyValues(values).changedTrips) }),
+    validate: ({ values }) => editTrips(trips, toTripEdit(values), account).issues,
+    confirmSave: ({ values }) => confirmReportedEdit(editTrips(trips, toTripEdit(values), account).changedTrips),
+    save: ({ values }) => saveTripEdit(trips, toTripEdit(values), account),
     onSaved: () => {
       showSuccessToast(t('selection.saved', { count: tripCount }));
       onSaved();

@@ -1,23 +1,16 @@
-import { Button } from '@mantine/core';
 import { computeLogbookTotals } from '@veilogg/domain/allowance';
 import type { CalendarMonth } from '@veilogg/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
-import { Banner } from '../../../components/ui/Banner';
+import { Banner, BannerLink } from '../../../components/ui/Banner';
 import { SummaryCard } from '../../../components/ui/SummaryCard';
 import { useFormat } from '../../../i18n/use-format';
-import type { Logbook } from '../hooks/use-logbook';
+import type { Logbook } from '../services/logbook.service';
 
 export function MonthSummary({ month, logbook }: { month: CalendarMonth; logbook: Logbook }): ReactElement {
   const { t } = useTranslation('logbook');
   const { formatKm, formatMonth, formatNok } = useFormat();
   const totals = computeLogbookTotals(logbook.trips, logbook.expenses);
-  const reviewButton = (
-    <Button component={Link} to={`/review?month=${month}`} size="xs" variant="default">
-      {t('review')}
-    </Button>
-  );
   return (
     <>
       <SummaryCard
@@ -30,7 +23,7 @@ export function MonthSummary({ month, logbook }: { month: CalendarMonth; logbook
         ]}
       />
       {totals.draftCount > 0 && (
-        <Banner tone="warning" action={reviewButton}>
+        <Banner tone="warning" action={<BannerLink to={`/review?month=${month}`} label={t('review')} />}>
           {t('draftCount', { count: totals.draftCount })}
         </Banner>
       )}

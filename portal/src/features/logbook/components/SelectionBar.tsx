@@ -1,15 +1,19 @@
-import { ActionBar, Button, Text } from '@mantine/core';
-import { tagRecords, TRIP_TYPES, type Trip, type TripType } from '@veilogg/domain/records';
+import { Button, Text } from '@mantine/core';
+import { TRIP_TYPES, type Trip, type TripType } from '@veilogg/domain/records';
 import { editTrips } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IoClose } from 'react-icons/io5';
+import { IconButton } from '../../../components/ui/IconButton';
 import { showSuccessToast } from '../../../components/ui/toast';
+import { useAction } from '../../../hooks/use-action';
 import { useAccount } from '../../account/hooks/use-account';
-import { useCommit } from '../../sync/hooks/use-commit';
 import { MergeButton } from '../../trips/components/MergeButton';
 import { useConfirmReportedEdit } from '../../trips/hooks/use-confirm-reported-edit';
 import { useDeleteTrips } from '../../trips/hooks/use-delete-trips';
-import { type Logbook, selectAggregate } from '../hooks/use-logbook';
+import { saveTripEdit } from '../../trips/services/trip-edit.service';
+import { type Logbook, selectAggregate } from '../services/logbook.service';
+import classes from './TripTable.module.css';
 
 interface SelectionBarProps {
   logbook: Logbook;
@@ -22,30 +26,29 @@ interface SelectionBarProps {
 export function SelectionBar({ logbook, trips, onEdit, onClear }: SelectionBarProps): ReactElement {
   const { t } = useTranslation(['logbook', 'trips', 'common']);
   const account = useAccount();
-  const { commit, isCommitting } = useCommit();
   const confirmReportedEdit = useConfirmReportedEdit();
   const deleteTrips = useDeleteTrips();
   const [later, earlier] = trips.length === 2 ? trips.map((trip) => selectAggregate(logbook, trip)) : [];
+  const typeChange = useAction(async ({ selectedTrips, type }: { selectedTrips: Trip[]; type: TripType }) => {
+    await saveTripEdit(selectedTrips, { type }, account);
+    showSuccessToast(t('selection.saved', { count: selectedTrips.length }));
+    onClear();
+  });
 
   async function setType(type: TripType): Promise<void> {
     const { changedTrips, issues } = editTrips(trips, { type }, account);
     // A reported work trip needs a purpose, which the dialog can ask for.
     if (issues.length > 0) return onEdit();
-    if (!(await confirmReportedEdit(changedTrips))) return;
-    commit({ upserts: tagRecords('trip', changedTrips) }, () => {
-      showSuccessToast(t('selection.saved', { count: trips.length }));
-      onClear();
-    });
+    if (await confirmReportedEdit(changedTrips)) typeChange.mutate({ selectedTrips: trips, type });
   }
 
   return (
-    <ActionBar opened aria-label={t('selection.label')} radius="lg" shadow="lg" zIndex={90} onClose={onClear}>
-      <Text size="sm" fw={700} px="xs" role="status" style={{ whiteSpace: 'nowrap' }}>
+    <div className={classes.selectionBar} role="group" aria-label={t('selection.label')}>
+      <Text size="sm" fw={700} mr="sm" role="status">
         {t('selection.count', { count: trips.length })}
       </Text>
-      <ActionBar.Divider />
       {TRIP_TYPES.map((type) => (
-        <Button key={type} variant="default" size="xs" disabled={isCommitting} onClick={() => setType(type)}>
+        <Button key={type} variant="default" size="xs" disabled={typeChange.isPending} onClick={() => setType(type)}>
           {t(`trips:types.${type}`)}
         </Button>
       ))}
@@ -53,10 +56,10 @@ export function SelectionBar({ logbook, trips, onEdit, onClear }: SelectionBarPr
         {t('selection.edit')}
       </Button>
       {earlier && later && <MergeButton first={earlier} second={later} onMerged={onClear} />}
-      <Button variant="light" color="red" size="xs" onClick={() => deleteTrips(trips)}>
+      <Button variant="light" color="red" size="xs" ml="auto" onClick={() => deleteTrips(trips)}>
         {t('common:delete')}
       </Button>
-      <ActionBar.CloseButton aria-label={t('selection.clear')} />
-    </ActionBar>
+      <IconButton icon={IoClose} label={t('selection.clear')} onClick={onClear} />
+    </div>
   );
 }

@@ -9,7 +9,7 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { useUrlState } from '../../../hooks/use-url-state';
 import { useAccount } from '../../account/hooks/use-account';
 import type { InlineEdits } from '../hooks/use-inline-edits';
-import type { Logbook } from '../hooks/use-logbook';
+import type { Logbook } from '../services/logbook.service';
 import { ShortcutHints } from './ShortcutHints';
 import { TripTable } from './TripTable';
 

@@ -1,40 +1,37 @@
 import { Button, Checkbox, Text } from '@mantine/core';
 import { computeLogbookTotals } from '@veilogg/domain/allowance';
-import type { TripAggregate } from '@veilogg/domain/records';
-import type { ReactElement } from 'react';
+import type { Trip } from '@veilogg/domain/records';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/use-format';
 import { TripStateBadge } from '../../trips/components/TripStateBadge';
 import { TRIP_TYPE_ICONS } from '../../trips/trip-icons';
-import type { InlineEdits } from '../hooks/use-inline-edits';
+import type { InlineEdits, PendingEdit } from '../hooks/use-inline-edits';
+import { type Logbook, selectAggregate } from '../services/logbook.service';
+import { ExpensesCell } from './ExpensesCell';
 import { PurposeCell } from './PurposeCell';
 import { RouteLink } from './RouteLink';
 import { StartTime } from './StartTime';
 import classes from './TripTable.module.css';
 
-interface TripRowProps {
-  aggregate: TripAggregate;
-  inlineEdits: InlineEdits;
+interface TripRowProps extends Pick<InlineEdits, 'saveEdit' | 'discardEdit'> {
+  trip: Trip;
+  logbook: Logbook;
+  pendingEdit: PendingEdit | undefined;
   isOpen: boolean;
   isSelected: boolean;
-  onToggle: (isRange: boolean) => void;
+  onToggle: (trip: Trip, isRange: boolean) => void;
   onEditSelection: () => void;
 }
 
-export function TripRow({
-  aggregate: { trip, expenses },
-  inlineEdits,
-  isOpen,
-  isSelected,
-  onToggle,
-  onEditSelection,
-}: TripRowProps): ReactElement {
+/** Memoised, so that selecting or editing one row does not render the whole month. */
+export const TripRow = memo(function TripRow(props: TripRowProps): ReactElement {
+  const { trip, logbook, pendingEdit, isOpen, isSelected, saveEdit, discardEdit, onToggle, onEditSelection } = props;
   const { t } = useTranslation(['logbook', 'trips', 'common']);
   const { formatDayAndTime, formatDecimal } = useFormat();
-  const { pendingEdits, saveEdit, discardEdit } = inlineEdits;
-  const pendingEdit = pendingEdits[trip.id];
+  const aggregate = selectAggregate(logbook, trip);
   const { type, purpose } = { ...trip, ...pendingEdit?.edit };
-  const { expensesNok, totalNok } = computeLogbookTotals([trip], expenses);
+  const { totalNok } = computeLogbookTotals([trip], aggregate.expenses);
   const start = formatDayAndTime(trip.startedAt);
   const TypeIcon = TRIP_TYPE_ICONS[type];
 
@@ -45,7 +42,7 @@ export function TripRow({
           size="xs"
           aria-label={t('row.select', { start })}
           checked={isSelected}
-          onChange={({ nativeEvent }) => onToggle(nativeEvent instanceof MouseEvent && nativeEvent.shiftKey)}
+          onChange={({ nativeEvent }) => onToggle(trip, nativeEvent instanceof MouseEvent && nativeEvent.shiftKey)}
           onKeyDown={(event) => event.key === 'Enter' && isSelected && onEditSelection()}
         />
       </td>
@@ -78,7 +75,7 @@ export function TripRow({
       </td>
       <td data-numeric>{formatDecimal(trip.distanceKm, 1)}</td>
       <td data-numeric data-optional>
-        {expensesNok > 0 && formatDecimal(expensesNok, 2)}
+        {trip.type === 'work' && <ExpensesCell {...aggregate} />}
       </td>
       <td data-numeric>
         <Text span inherit fw={totalNok > 0 ? 700 : undefined} c={totalNok > 0 ? undefined : 'dimmed'}>
@@ -96,4 +93,4 @@ export function TripRow({
       </td>
     </tr>
   );
-}
+});

@@ -98,6 +98,19 @@
   }
 }
 
+.selectionBar {
+  position: sticky;
+  z-index: 2;
+  bottom: 0;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.5rem;
+  padding: 0.625rem 0.75rem 0.625rem 1.25rem;
+  border-top: 2px solid var(--color-primary);
+  background: var(--color-summary);
+}
+
 .shortcuts {
   @container (width < 44rem) {
     display: none;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DataTable } from '../../../components/ui/DataTable';
 import { useTripPanel } from '../../trips/hooks/use-trip-panel';
 import type { InlineEdits } from '../hooks/use-inline-edits';
-import { type Logbook, selectAggregate } from '../hooks/use-logbook';
+import type { Logbook } from '../services/logbook.service';
 import { useTripSelection } from '../hooks/use-trip-selection';
 import { moveRowFocus } from '../move-row-focus';
 import { BulkEditDialog } from './BulkEditDialog';
@@ -67,11 +67,14 @@ export function TripTable({ logbook, visibleTrips, inlineEdits }: TripTableProps
           {visibleTrips.map((trip) => (
             <TripRow
               key={trip.id}
-              aggregate={selectAggregate(logbook, trip)}
-              inlineEdits={inlineEdits}
+              trip={trip}
+              logbook={logbook}
+              pendingEdit={inlineEdits.pendingEdits[trip.id]}
+              saveEdit={inlineEdits.saveEdit}
+              discardEdit={inlineEdits.discardEdit}
               isOpen={trip.id === openTripId}
               isSelected={selectedTrips.includes(trip)}
-              onToggle={(isRange) => toggleTrip(trip, isRange)}
+              onToggle={toggleTrip}
               onEditSelection={selectionEditor.open}
             />
           ))}

@@ -1,16 +1,15 @@
+import { useCallbackRef } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';
 import { useMutation } from '@tanstack/react-query';
-import { getMonthPeriod, toOsloMonth } from '@veilogg/domain/format';
-import { tagRecords, type Trip } from '@veilogg/domain/records';
+import type { Trip } from '@veilogg/domain/records';
 import { editTrips, type TripEdit } from '@veilogg/domain/trips';
 import type { ValidationIssue } from '@veilogg/domain/validation';
 import { useState } from 'react';
 import { useBeforeUnload } from 'react-router';
 import { showErrorToast } from '../../../components/ui/toast';
 import { useAccount } from '../../account/hooks/use-account';
-import { commitChanges } from '../../sync/services/commit.service';
 import { useConfirmReportedEdit } from '../../trips/hooks/use-confirm-reported-edit';
-import { loadLogbook } from './use-logbook';
+import { saveTripEdit } from '../../trips/services/trip-edit.service';
 
 /** What a row shows in place of its stored values, until the server has them. */
 export interface PendingEdit {
@@ -47,11 +46,7 @@ export function useInlineEdits(): InlineEdits {
   const { mutate } = useMutation({
     // Saves run one at a time, and each applies its edit to the version that the previous one stored.
     scope: { id: 'inline-edits' },
-    mutationFn: async ({ trip, edit }: { trip: Trip; edit: TripEdit }) => {
-      const { trips } = await loadLogbook(getMonthPeriod(toOsloMonth(trip.startedAt)));
-      const latestTrip = trips.find(({ id }) => id === trip.id) ?? trip;
-      await commitChanges({ upserts: tagRecords('trip', editTrips([latestTrip], edit, account).changedTrips) });
-    },
+    mutationFn: ({ trip, edit }: { trip: Trip; edit: TripEdit }) => saveTripEdit([trip], edit, account),
     onSuccess: (_result, { trip, edit }) => settleEdit(trip, edit, undefined),
     onError: (error, { trip, edit }): void => {
       settleEdit(trip, edit, { edit, hasFailed: true });
@@ -62,11 +57,16 @@ export function useInlineEdits(): InlineEdits {
   async function saveEdit(trip: Trip, latestEdit: TripEdit): Promise<void> {
     const edit = { ...pendingEdits[trip.id]?.edit, ...latestEdit };
     const { changedTrips, issues } = editTrips([trip], edit, account);
+    if (changedTrips.length === 0 && !pendingEdits[trip.id]) return;
     setPendingEdit(trip, { edit, issue: issues[0] });
     if (issues.length > 0) return;
     if (await confirmReportedEdit(changedTrips)) mutate({ trip, edit });
     else setPendingEdit(trip, undefined);
   }
 
-  return { pendingEdits, saveEdit, discardEdit: (trip) => setPendingEdit(trip, undefined) };
+  return {
+    pendingEdits,
+    saveEdit: useCallbackRef(saveEdit),
+    discardEdit: useCallbackRef((trip: Trip) => setPendingEdit(trip, undefined)),
+  };
 }

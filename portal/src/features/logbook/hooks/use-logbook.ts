@@ -1,31 +1,9 @@
-import { type FetchQueryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Expense, Period, Suggestion, Trip, TripAggregate } from '@veilogg/domain/records';
-import { api, readBody } from '../../../api/client';
-import { queryClient } from '../../../api/query-client';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { MINUTE_MS } from '@veilogg/domain/format';
+import type { Period } from '@veilogg/domain/records';
+import { fetchLogbook, type Logbook } from '../services/logbook.service';
 
-export interface Logbook {
-  trips: Trip[];
-  expenses: Expense[];
-  suggestions: Suggestion[];
-}
-
-function createLogbookQuery(period: Period): FetchQueryOptions<Logbook> {
-  return { queryKey: ['logbook', period], queryFn: () => readBody(api.GET('/logbook', { params: { query: period } })) };
-}
-
+/** Polls while the tab is visible, so that what the phone syncs appears without a reload. */
 export function useLogbook(period: Period): UseQueryResult<Logbook> {
-  return useQuery(createLogbookQuery(period));
-}
-
-/** Returns the cached records while they are fresh. */
-export function loadLogbook(period: Period): Promise<Logbook> {
-  return queryClient.fetchQuery(createLogbookQuery(period));
-}
-
-export function selectAggregate({ expenses, suggestions }: Logbook, trip: Trip): TripAggregate {
-  return {
-    trip,
-    expenses: expenses.filter(({ tripId }) => tripId === trip.id),
-    suggestions: suggestions.filter(({ tripId }) => tripId === trip.id),
-  };
+  return useQuery({ queryKey: ['logbook', period], queryFn: () => fetchLogbook(period), refetchInterval: MINUTE_MS });
 }

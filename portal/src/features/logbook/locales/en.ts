@@ -7,6 +7,7 @@ export const en = {
   selectAll: 'Select all trips',
   draftCount_one: '{{count}} trip is incomplete, and is left out of reports.',
   draftCount_other: '{{count}} trips are incomplete, and are left out of reports.',
+  setup: { message: 'Add your name, car and employer, so that your reports are complete.', action: 'Open settings' },
   filters: { all: 'All', work: 'Work', private: 'Private', incomplete: 'Incomplete' },
   totals: {
     month: 'Total for {{month}}',
@@ -28,7 +29,9 @@ export const en = {
   row: {
     select: 'Select the trip on {{start}}',
     purpose: 'Purpose of the trip on {{start}}',
-    addPurpose: 'Add a purpose',
+    suggestionCount_one: '{{count}} suggestion',
+    suggestionCount_other: '{{count}} suggestions',
+    addPurpose: 'Add purpose',
     toggleType: { work: 'Work. Change to private', private: 'Private. Change to work' },
   },
   selection: {

@@ -9,6 +9,7 @@ export const nb: typeof en = {
   selectAll: 'Velg alle turer',
   draftCount_one: '{{count}} tur er ufullstendig og kommer ikke med i rapporter.',
   draftCount_other: '{{count}} turer er ufullstendige og kommer ikke med i rapporter.',
+  setup: { message: 'Legg inn navn, bil og arbeidsgiver, så blir rapportene komplette.', action: 'Åpne innstillinger' },
   filters: { all: 'Alle', work: 'Jobb', private: 'Privat', incomplete: 'Ufullstendige' },
   totals: {
     month: 'Sum for {{month}}',
@@ -30,6 +31,8 @@ export const nb: typeof en = {
   row: {
     select: 'Velg turen {{start}}',
     purpose: 'Formål med turen {{start}}',
+    suggestionCount_one: '{{count}} forslag',
+    suggestionCount_other: '{{count}} forslag',
     addPurpose: 'Skriv formål',
     toggleType: { work: 'Jobb. Endre til privat', private: 'Privat. Endre til jobb' },
   },

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IoCarSportOutline } from 'react-icons/io5';
 import { getCurrentMonth, getNow } from '../../../api/server-clock';
 import { AddButton } from '../../../components/ui/AddButton';
+import { Banner, BannerLink } from '../../../components/ui/Banner';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { MonthSwitcher } from '../../../components/ui/MonthSwitcher';
@@ -25,7 +26,7 @@ import { useLogbook } from '../hooks/use-logbook';
 
 export function LogbookPage(): ReactElement {
   const { t } = useTranslation(['logbook', 'common']);
-  const { vehicles } = useAccount();
+  const { profile, vehicles } = useAccount();
   const month = useMonthParam();
   const { updateParams } = useUrlState();
   const { openTripId, openUnsavedTrip } = useTripPanel();
@@ -48,6 +49,11 @@ export function LogbookPage(): ReactElement {
   );
   return (
     <Page title={t('common:navigation.logbook')} actions={actions}>
+      {profile === null && (
+        <Banner tone="info" action={<BannerLink to="/settings" label={t('setup.action')} />}>
+          {t('setup.message')}
+        </Banner>
+      )}
       <QueryContent query={query} skeletonHeightsPx={[108, 36, 480]}>
         {(logbook) => (
           <>

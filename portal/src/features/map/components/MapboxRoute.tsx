@@ -1,5 +1,5 @@
 import { useComputedColorScheme } from '@mantine/core';
-import type { GeoJSONSource, Map as MapboxMap } from 'mapbox-gl';
+import type { GeoJSONSource } from 'mapbox-gl';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { COLORS } from '../../../theme/tokens';
 import { createMap } from '../mapbox-map';
@@ -10,26 +10,29 @@ import classes from './RouteMap.module.css';
 export function MapboxRoute({ accessToken, points, markers }: Route & { accessToken: string }): ReactElement {
   const colorScheme = useComputedColorScheme('light', { getInitialValueInEffect: false });
   const containerRef = useRef<HTMLDivElement>(null);
-  const [loadedMap, setLoadedMap] = useState<MapboxMap | null>(null);
+  const routeSourceRef = useRef<GeoJSONSource>(undefined);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
     if (!containerRef.current) return;
     const map = createMap({ container: containerRef.current, accessToken, colorScheme, points });
-    map.on('load', () => setLoadedMap(map));
+    map.on('load', () => {
+      routeSourceRef.current = map.getSource(ROUTE_SOURCE_ID);
+      setIsLoaded(true);
+    });
     return () => {
-      setLoadedMap(null);
+      routeSourceRef.current = undefined;
+      setIsLoaded(false);
       map.remove();
     };
   }, [accessToken, colorScheme, points]);
 
   useEffect(() => {
-    // A removed map has no style.
-    if (!loadedMap?.style) return;
-    loadedMap.getSource<GeoJSONSource>(ROUTE_SOURCE_ID)?.setData(toGeoJson({ points, markers }, COLORS[colorScheme]));
-  }, [loadedMap, points, markers, colorScheme]);
+    routeSourceRef.current?.setData(toGeoJson({ points, markers }, COLORS[colorScheme]));
+  }, [isLoaded, points, markers, colorScheme]);
 
   return (
-    <div className={classes.mapbox} data-loaded={loadedMap !== null}>
+    <div className={classes.mapbox} data-loaded={isLoaded}>
       <div ref={containerRef} />
     </div>
   );

@@ -1,4 +1,4 @@
-import { Button, Popover, Stack, TextInput } from '@mantine/core';
+import { Button, Popover, Stack } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useDisclosure } from '@mantine/hooks';
 import type { Period } from '@veilogg/domain/records';
@@ -6,6 +6,7 @@ import { describeFieldError, type ValidationIssue } from '@veilogg/domain/valida
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCalendarOutline } from 'react-icons/io5';
+import { DateField } from '../../../components/ui/DateTimeFields';
 import { useLanguage } from '../../../i18n/use-format';
 import { validatePeriod } from '../validate-period';
 
@@ -32,8 +33,8 @@ function DateRangeForm({ period, onChange }: DateRangeProps): ReactElement {
   return (
     <form noValidate onSubmit={form.onSubmit((values) => onChange(values))}>
       <Stack gap="sm">
-        <TextInput type="date" label={t('dateRange.from')} {...form.getInputProps('from')} />
-        <TextInput type="date" label={t('dateRange.to')} {...form.getInputProps('to')} />
+        <DateField label={t('dateRange.from')} {...form.getInputProps('from')} />
+        <DateField label={t('dateRange.to')} {...form.getInputProps('to')} />
         <Button type="submit">{t('dateRange.apply')}</Button>
       </Stack>
     </form>

@@ -1,14 +1,17 @@
 import { Button, Group } from '@mantine/core';
 import { type Report, tagRecords } from '@veilogg/domain/records';
-import { getReportState } from '@veilogg/domain/reports';
+import { describeSendError, getReportState } from '@veilogg/domain/reports';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoPaperPlaneOutline } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
+import { hasErrorCode } from '../../../api/api-error';
+import { Banner } from '../../../components/ui/Banner';
 import { useConfirm } from '../../../components/ui/ConfirmProvider';
 import { ErrorBanner } from '../../../components/ui/ErrorBanner';
 import { showSuccessToast } from '../../../components/ui/toast';
+import { useLanguage } from '../../../i18n/use-format';
 import { useCommit } from '../../sync/hooks/use-commit';
 import { getPreviewPath } from '../report-paths';
 import { type Delivery, sendReport } from '../services/report.service';
@@ -16,6 +19,7 @@ import { type Delivery, sendReport } from '../services/report.service';
 /** The actions of a report that is not recorded as sent. */
 export function SendActions({ report, canEmail }: { report: Report; canEmail: boolean }): ReactElement {
   const { t } = useTranslation('reports');
+  const language = useLanguage();
   const navigate = useNavigate();
   const { confirm } = useConfirm();
   const { commit } = useCommit();
@@ -55,7 +59,11 @@ export function SendActions({ report, canEmail }: { report: Report; canEmail: bo
 
   return (
     <>
-      <ErrorBanner error={delivery.error} />
+      {hasErrorCode(delivery.error, 'rate_limited') ? (
+        <Banner tone="error">{describeSendError('rate_limited', language)}</Banner>
+      ) : (
+        <ErrorBanner error={delivery.error} />
+      )}
       <Button
         size="md"
         leftSection={<IoPaperPlaneOutline size={18} aria-hidden />}

@@ -1,4 +1,5 @@
 export const en = {
+  title: 'Reports',
   report: 'Report',
   newReport: 'New report',
   recipient: 'Recipient',

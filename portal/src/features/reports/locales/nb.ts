@@ -1,6 +1,7 @@
 import type { en } from './en';
 
 export const nb: typeof en = {
+  title: 'Rapporter',
   report: 'Rapport',
   newReport: 'Ny rapport',
   recipient: 'Mottaker',

@@ -18,6 +18,7 @@ import { StatedLines } from '../components/StatedLines';
 import { TotalsCard } from '../components/TotalsCard';
 import { useStoredReport } from '../hooks/use-report-queries';
 import { useReportTitle } from '../hooks/use-report-title';
+import { getMonthPath } from '../report-paths';
 import type { StoredReport } from '../services/report.service';
 
 function CorrectionPreview({ report: claim, source }: StoredReport): ReactElement {
@@ -67,8 +68,9 @@ export function CorrectionPage(): ReactElement {
   const getTitle = useReportTitle();
   const query = useStoredReport();
   const claim = query.data?.report;
+  const reportsLink = { to: getMonthPath(claim), label: t('title') };
   return (
-    <Page title={claim ? getTitle({ ...claim, kind: 'correction' }) : t('correction.title')}>
+    <Page parentLink={reportsLink} title={claim ? getTitle({ ...claim, kind: 'correction' }) : t('correction.title')}>
       <QueryContent query={query} skeletonHeightsPx={[170, 420]}>
         {(stored) => <CorrectionPreview {...stored} />}
       </QueryContent>

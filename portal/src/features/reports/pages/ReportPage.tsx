@@ -5,14 +5,17 @@ import { QueryContent } from '../../../components/ui/QueryContent';
 import { ReportDetails } from '../components/ReportDetails';
 import { useStoredReport } from '../hooks/use-report-queries';
 import { useReportTitle } from '../hooks/use-report-title';
+import { getMonthPath } from '../report-paths';
 
 export function ReportPage(): ReactElement {
   const { t } = useTranslation('reports');
   const getTitle = useReportTitle();
   const query = useStoredReport();
   const report = query.data?.report;
+  const reportsLink = { to: getMonthPath(report), label: t('title') };
   return (
     <Page
+      parentLink={reportsLink}
       title={report ? getTitle(report) : t('report')}
       description={report && t('reference', { reference: report.reference })}
     >

@@ -19,7 +19,7 @@ import { SectionCard } from '../../../components/ui/Section';
 import { useUnsavedChanges } from '../../../hooks/use-unsaved-changes';
 import { useFormat } from '../../../i18n/use-format';
 import { useAccount } from '../../account/hooks/use-account';
-import type { Logbook } from '../../logbook/hooks/use-logbook';
+import type { Logbook } from '../../logbook/services/logbook.service';
 import { useConfirmGroups } from '../hooks/use-confirm-groups';
 import { ReviewGroupRow } from './ReviewGroupRow';
 import { ReviewSummary } from './ReviewSummary';

@@ -8,7 +8,7 @@
 
 .summary {
   display: grid;
-  grid-template: 'route answer amount confirm' / minmax(0, 1fr) minmax(0, 26rem) 8.5rem auto;
+  grid-template: 'route answer amount confirm' / minmax(0, 1fr) minmax(0, 26rem) 10.5rem auto;
   align-items: start;
   gap: 0.625rem 1rem;
 

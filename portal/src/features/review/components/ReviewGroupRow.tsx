@@ -57,11 +57,11 @@ export function ReviewGroupRow({ group, canConfirm, onAnswer, onConfirm }: Revie
             </Text>
           </Group>
         </div>
-        <Group className={classes.answer} gap="xs" wrap="nowrap" align="flex-start">
+        <Group className={classes.answer} gap="xs" align="flex-start">
           <TripTypeControl value={answer.type} onChange={(type) => onAnswer({ type })} />
           {answer.type === 'work' && (
             <TextInput
-              flex={1}
+              flex="1 1 9rem"
               aria-label={t('trips:fields.purpose')}
               placeholder={t('trips:fields.purpose')}
               error={issues[0] && describeFieldError(issues[0], language)}

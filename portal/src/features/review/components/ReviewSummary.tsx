@@ -1,6 +1,6 @@
+import { Button, Group, Text } from '@mantine/core';
 import { sumKm, sumNok } from '@veilogg/domain/allowance';
 import type { AnsweredGroup } from '@veilogg/domain/proposals';
-import { Button, Group, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCheckmarkDone } from 'react-icons/io5';
@@ -38,7 +38,7 @@ export function ReviewSummary({ groups, isSaving, onConfirm }: ReviewSummaryProp
         ]}
       />
       <Group justify="space-between">
-        <Text size="sm" c="dimmed">
+        <Text size="sm" c="dimmed" flex="1 1 14rem">
           {t('hint')}
         </Text>
         <Button

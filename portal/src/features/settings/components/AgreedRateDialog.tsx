@@ -3,6 +3,7 @@ import { type AgreedRate, UNSAVED } from '@veilogg/domain/records';
 import { applyAgreedRateForm, saveAgreedRate, toAgreedRateFormValues } from '@veilogg/domain/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DateField } from '../../../components/ui/DateTimeFields';
 import { FormDialog } from '../../../components/ui/FormDialog';
 import { useLanguage } from '../../../i18n/use-format';
 import { useAccount } from '../../account/hooks/use-account';
@@ -31,12 +32,7 @@ export function AgreedRateDialog({
         <TextInput label={t('perKmField')} inputMode="decimal" data-autofocus {...form.getInputProps('perKmNok')} />
         <TextInput label={t('passengerField')} inputMode="decimal" {...form.getInputProps('passengerPerKmNok')} />
       </Group>
-      <TextInput
-        type="date"
-        label={t('validFrom')}
-        description={t('validFromHint')}
-        {...form.getInputProps('validFrom')}
-      />
+      <DateField label={t('validFrom')} description={t('validFromHint')} {...form.getInputProps('validFrom')} />
     </FormDialog>
   );
 }

@@ -22,7 +22,8 @@ async function uploadTrack({ tripId, trackVersion, points }: TripTrack): Promise
 /** Pushes the changes, uploads their tracks and reloads what is on screen. Throws unless everything was stored. */
 export async function commitChanges({ upserts = [], deletions, tracks = [] }: ChangeSet): Promise<void> {
   const mutations = createMutations({ upserts: upserts.map(stampRecord), deletions }, createId);
-  if (mutations.length === 0) return;
+  // The changes of a retry are empty when the lost first attempt was stored.
+  if (mutations.length === 0) return queryClient.invalidateQueries();
   const { results, serverTime } = await readBody(api.POST('/sync/push', { body: { mutations } }));
   setServerTime(serverTime);
 

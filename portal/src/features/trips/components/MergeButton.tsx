@@ -11,6 +11,7 @@ import { showSuccessToast } from '../../../components/ui/toast';
 import { useFormat, useLanguage } from '../../../i18n/use-format';
 import { useAccount } from '../../account/hooks/use-account';
 import { useCommit } from '../../sync/hooks/use-commit';
+import { useTripPanel } from '../hooks/use-trip-panel';
 import { prepareMerge } from '../services/trip.service';
 import { ReportedEditNotice } from './ReportedEditNotice';
 
@@ -26,6 +27,7 @@ export function MergeButton({ first, second, onMerged }: MergeButtonProps): Reac
   const { formatKm } = useFormat();
   const { rateTables } = useAccount();
   const { prepareAndCommit, isCommitting } = useCommit();
+  const { openTripId, closePanel } = useTripPanel();
   const [isOpen, { open, close }] = useDisclosure();
   const blocker = findMergeBlocker(first.trip, second.trip);
   const mergedTrip = combineTrips(first.trip, second.trip);
@@ -36,6 +38,7 @@ export function MergeButton({ first, second, onMerged }: MergeButtonProps): Reac
       () => prepareMerge(first, second, rateTables),
       () => {
         showSuccessToast(t('merge.done'));
+        if (openTripId === second.trip.id) closePanel();
         onMerged();
       },
     );

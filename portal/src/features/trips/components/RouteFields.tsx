@@ -1,8 +1,9 @@
-import { Group, Textarea, TextInput, Timeline } from '@mantine/core';
+import { Group, Textarea, Timeline } from '@mantine/core';
 import { isCalendarDate } from '@veilogg/domain/format';
 import { applyVisitEdits, shiftEndDate } from '@veilogg/domain/trips';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DateField, TimeField } from '../../../components/ui/DateTimeFields';
 import { Section } from '../../../components/ui/Section';
 import { AddressField } from '../../favourites/components/AddressField';
 import type { TripEditor } from '../hooks/use-trip-editor';
@@ -26,14 +27,13 @@ export function RouteFields({ editor }: { editor: TripEditor }): ReactElement {
         <Timeline.Item>
           <AddressField label={t('route.start')} mt={-6} {...form.getInputProps('start')} value={form.values.start} />
           <Group grow gap="sm" mt={6} align="flex-start">
-            <TextInput
-              type="date"
+            <DateField
               label={t('route.startDate')}
               {...form.getInputProps('startDate')}
               onFocus={() => setDatesAtFocus(form.values)}
-              onChange={(event) => setStartDate(event.currentTarget.value)}
+              onChange={setStartDate}
             />
-            <TextInput type="time" label={t('route.startTime')} {...form.getInputProps('startTime')} />
+            <TimeField label={t('route.startTime')} {...form.getInputProps('startTime')} />
           </Group>
         </Timeline.Item>
         {visits.map((visit) => (
@@ -44,8 +44,8 @@ export function RouteFields({ editor }: { editor: TripEditor }): ReactElement {
         <Timeline.Item mt="lg">
           <AddressField label={t('route.end')} mt={-6} {...form.getInputProps('end')} value={form.values.end} />
           <Group grow gap="sm" mt={6} align="flex-start">
-            <TextInput type="date" label={t('route.endDate')} {...form.getInputProps('endDate')} />
-            <TextInput type="time" label={t('route.endTime')} {...form.getInputProps('endTime')} />
+            <DateField label={t('route.endDate')} {...form.getInputProps('endDate')} />
+            <TimeField label={t('route.endTime')} {...form.getInputProps('endTime')} />
           </Group>
         </Timeline.Item>
       </Timeline>

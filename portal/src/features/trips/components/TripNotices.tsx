@@ -1,9 +1,7 @@
-import { Button } from '@mantine/core';
 import { describeSignalProblems, findOverlappingTrips } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
-import { Banner } from '../../../components/ui/Banner';
+import { Banner, BannerLink } from '../../../components/ui/Banner';
 import { useFormat, useLanguage } from '../../../i18n/use-format';
 import type { TripEditor } from '../hooks/use-trip-editor';
 import { useTripHistory } from '../hooks/use-trip-history';
@@ -16,15 +14,10 @@ export function TripNotices({ editor: { storedTrip, editedTrip } }: { editor: Tr
   const [overlappingTrip] = findOverlappingTrips(editedTrip, history?.trips ?? []);
   const signalProblems = describeSignalProblems(storedTrip, language);
   const { reportId } = storedTrip;
-  const reportButton = (
-    <Button component={Link} to={`/reports/${reportId}`} size="xs" variant="default">
-      {t('notices.openReport')}
-    </Button>
-  );
   return (
     <>
       {reportId !== null && (
-        <Banner tone="info" action={reportButton}>
+        <Banner tone="info" action={<BannerLink to={`/reports/${reportId}`} label={t('notices.openReport')} />}>
           {t('notices.reported')}
         </Banner>
       )}

@@ -24,7 +24,7 @@ export function TripPanel({ aggregate }: { aggregate: TripAggregate }): ReactEle
   const language = useLanguage();
   const { formatDayAndTime } = useFormat();
   const { requestClose } = useTripPanel();
-  const editor = useTripEditor(aggregate);
+  const editor = useTripEditor(aggregate.trip);
   const formId = useId();
   const { trip } = aggregate;
   const isSaved = trip.updatedAt !== UNSAVED;

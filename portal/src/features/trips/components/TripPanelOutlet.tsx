@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
-import { type Logbook, selectAggregate } from '../../logbook/hooks/use-logbook';
+import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type Logbook, selectAggregate } from '../../logbook/services/logbook.service';
 import { useTripPanel } from '../hooks/use-trip-panel';
-import { TripPanel } from './TripPanel';
+
+const TripPanel = lazy(async () => ({ default: (await import('./TripPanel')).TripPanel }));
 
 function OpenTripPanel({ logbook }: { logbook: Logbook }): ReactElement | null {
   const { openTripId, unsavedTrip } = useTripPanel();
@@ -13,7 +14,7 @@ function OpenTripPanel({ logbook }: { logbook: Logbook }): ReactElement | null {
 }
 
 /** Shows the trip that the URL names, from the records that the page has loaded. */
-export function TripPanelOutlet({ logbook }: { logbook: Logbook }): ReactElement | null {
+export function TripPanelOutlet({ logbook }: { logbook: Logbook }): ReactElement {
   const { openTripId } = useTripPanel();
-  return openTripId === null ? null : <OpenTripPanel key={openTripId} logbook={logbook} />;
+  return <Suspense>{openTripId !== null && <OpenTripPanel key={openTripId} logbook={logbook} />}</Suspense>;
 }

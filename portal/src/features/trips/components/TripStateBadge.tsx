@@ -3,13 +3,13 @@ import { getTripStatus, type TripStatus } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconType } from 'react-icons';
-import { IoAlertCircle, IoCheckmark, IoPaperPlane, IoPencil } from 'react-icons/io5';
+import { IoAlertCircle, IoCheckmarkCircle, IoContrast, IoPaperPlane } from 'react-icons/io5';
 import { Badge } from '../../../components/ui/Badge';
 import type { Tone } from '../../../theme/tokens';
 
 const APPEARANCES: Record<TripStatus, { tone: Tone; icon: IconType }> = {
-  draft: { tone: 'warning', icon: IoPencil },
-  complete: { tone: 'success', icon: IoCheckmark },
+  draft: { tone: 'warning', icon: IoContrast },
+  complete: { tone: 'success', icon: IoCheckmarkCircle },
   reported: { tone: 'info', icon: IoPaperPlane },
   changed: { tone: 'warning', icon: IoAlertCircle },
 };
@@ -21,7 +21,7 @@ export function TripStateBadge({ trip }: { trip: Trip }): ReactElement {
   const { tone, icon: Icon } = APPEARANCES[status];
   return (
     <Badge tone={tone}>
-      <Icon size={13} role="img" title={t(`states.${status}`)} />
+      <Icon size={14} role="img" title={t(`states.${status}`)} />
       <span data-optional aria-hidden>
         {t(`states.${status}`)}
       </span>

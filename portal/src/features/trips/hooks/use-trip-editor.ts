@@ -1,5 +1,5 @@
 import { toOsloMonth } from '@veilogg/domain/format';
-import { type Trip, type TripAggregate, UNSAVED } from '@veilogg/domain/records';
+import { type Trip, UNSAVED } from '@veilogg/domain/records';
 import {
   applyTripForm,
   rebaseTripFormValues,
@@ -10,12 +10,13 @@ import {
 import type { FormSubmission } from '@veilogg/domain/validation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMatch, useNavigate } from 'react-router';
 import { showSuccessToast } from '../../../components/ui/toast';
 import { type Editor, useEditor } from '../../../hooks/use-editor';
-import { useUrlState } from '../../../hooks/use-url-state';
+import { useMonthParam } from '../../../hooks/use-month-param';
 import { useFormat, useLanguage } from '../../../i18n/use-format';
 import { useAccount } from '../../account/hooks/use-account';
-import { saveTrip } from '../services/trip.service';
+import { saveTripForm } from '../services/trip-edit.service';
 import { useConfirmReportedEdit } from './use-confirm-reported-edit';
 import { useTripPanel } from './use-trip-panel';
 
@@ -25,12 +26,14 @@ export interface TripEditor extends Editor<TripFormValues> {
   editedTrip: Trip;
 }
 
-export function useTripEditor({ trip, suggestions }: TripAggregate): TripEditor {
+export function useTripEditor(trip: Trip): TripEditor {
   const { t } = useTranslation('trips');
   const language = useLanguage();
   const { formatDayAndTime } = useFormat();
   const { rateTables } = useAccount();
-  const { updateParams } = useUrlState();
+  const navigate = useNavigate();
+  const month = useMonthParam();
+  const isOnLogbook = useMatch('/logbook') !== null;
   const { closePanel } = useTripPanel();
   const confirmReportedEdit = useConfirmReportedEdit();
   const [isNew, setIsNew] = useState(trip.updatedAt === UNSAVED);
@@ -39,23 +42,22 @@ export function useTripEditor({ trip, suggestions }: TripAggregate): TripEditor 
     return applyTripForm(trip, submission, rateTables);
   }
 
+  function finishEditing({ id, startedAt }: Trip): void {
+    const tripMonth = toOsloMonth(startedAt);
+    const showAction = { label: t('show'), onClick: () => void navigate(`/logbook?month=${tripMonth}&trip=${id}`) };
+    showSuccessToast(t('saved', { start: formatDayAndTime(startedAt) }), tripMonth === month ? undefined : showAction);
+    // A new trip that the table lists stays open, so that its expenses can be added.
+    if (isNew && isOnLogbook && tripMonth === month) setIsNew(false);
+    else closePanel();
+  }
+
   const editor = useEditor<TripFormValues>({
     storedValues: toTripFormValues(trip, language),
     rebase: rebaseTripFormValues,
     validate: (submission) => applyForm(submission).issues,
     confirmSave: (submission) => confirmReportedEdit(applyForm(submission).isChanged ? [trip] : []),
-    save: async (submission) => {
-      const result = applyForm(submission);
-      if (result.isChanged) await saveTrip(result.trip, suggestions);
-    },
-    onSaved: (submission) => {
-      const { startedAt } = applyForm(submission).trip;
-      showSuccessToast(t('saved', { start: formatDayAndTime(startedAt) }));
-      // A new trip stays open, in its own month, so that its expenses can be added.
-      if (isNew) updateParams({ month: toOsloMonth(startedAt) }, { replace: true });
-      else closePanel();
-      setIsNew(false);
-    },
+    save: (submission) => saveTripForm(trip, submission, rateTables),
+    onSaved: (submission) => finishEditing(applyForm(submission).trip),
   });
   return { ...editor, storedTrip: trip, editedTrip: applyForm(editor.submission).trip };
 }

@@ -1,12 +1,7 @@
-import { toOsloMonth } from '@veilogg/domain/format';
-import { getReviewHistoryPeriod } from '@veilogg/domain/proposals';
-import type { Period, Trip } from '@veilogg/domain/records';
-import { type Logbook, useLogbook } from '../../logbook/hooks/use-logbook';
-
-/** The trips of one month share this period, and thus one request. */
-export function getHistoryPeriod(trip: Trip): Period {
-  return getReviewHistoryPeriod(toOsloMonth(trip.startedAt));
-}
+import type { Trip } from '@veilogg/domain/records';
+import { useLogbook } from '../../logbook/hooks/use-logbook';
+import type { Logbook } from '../../logbook/services/logbook.service';
+import { getHistoryPeriod } from '../services/trip-edit.service';
 
 /** Returns the records that hints and warnings are drawn from, or undefined until they are loaded. */
 export function useTripHistory(trip: Trip): Logbook | undefined {

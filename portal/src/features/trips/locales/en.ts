@@ -3,6 +3,7 @@ export const en = {
   newTitle: 'New manual trip',
   newSubtitle: 'For a drive that the app did not record',
   saved: 'The trip on {{start}} is saved',
+  show: 'Show',
   types: { work: 'Work', private: 'Private' },
   states: { draft: 'Incomplete', complete: 'Complete', reported: 'Reported', changed: 'Changed after sending' },
   fields: {

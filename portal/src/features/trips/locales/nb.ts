@@ -5,6 +5,7 @@ export const nb: typeof en = {
   newTitle: 'Ny manuell tur',
   newSubtitle: 'For kjøring som appen ikke registrerte',
   saved: 'Turen {{start}} er lagret',
+  show: 'Vis',
   types: { work: 'Jobb', private: 'Privat' },
   states: { draft: 'Ufullstendig', complete: 'Fullført', reported: 'Rapportert', changed: 'Endret etter sending' },
   fields: {

@@ -3,13 +3,11 @@ import type {
   ChangeSet,
   Language,
   Position,
-  Suggestion,
   TaggedRecord,
   TrackPoint,
   Trip,
   TripAggregate,
 } from '@veilogg/domain/records';
-import { refreshPassengerSuggestion } from '@veilogg/domain/suggestions';
 import {
   decodeTrackPoints,
   fillTripAddresses,
@@ -20,21 +18,12 @@ import {
 import { mergeTrips } from '@veilogg/domain/trips';
 import { api, readBody } from '../../../api/client';
 import { createId } from '../../../platform/create-id';
-import { loadLogbook } from '../../logbook/hooks/use-logbook';
-import { commitChanges } from '../../sync/services/commit.service';
-import { getHistoryPeriod } from '../hooks/use-trip-history';
 
 export async function fetchTrack({ id, trackVersion }: Trip): Promise<TrackPoint[]> {
   if (trackVersion === null) return [];
   const { points } = await readBody(api.GET('/trips/{id}/track', { params: { path: { id } } }));
   // openapi-fetch widens the generated tuple type to an array.
   return decodeTrackPoints(points as TrackTuple[]);
-}
-
-export async function saveTrip(trip: Trip, suggestions: Suggestion[]): Promise<void> {
-  const history = await loadLogbook(getHistoryPeriod(trip));
-  const { upserts, deletions } = refreshPassengerSuggestion({ trip, suggestions }, history.trips, createId);
-  await commitChanges({ upserts: [{ kind: 'trip', record: trip }, ...upserts], deletions });
 }
 
 export async function prepareMerge(
