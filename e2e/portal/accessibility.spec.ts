@@ -1,0 +1,31 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from './fixtures';
+import { seedDemoAccount, tourLogbook, tourPublicPages, tourReports, tourSettings } from './page-tour';
+
+async function expectNoViolations(page: Page, viewName: string) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const findings = violations.flatMap(({ id, impact, nodes }) => nodes.map(({ html }) => `${impact} ${id}: ${html}`));
+  expect.soft(findings, viewName).toEqual([]);
+}
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test.describe(`axe in the ${colorScheme} theme`, () => {
+    test.use({ colorScheme, reducedMotion: 'reduce' });
+
+    test('finds no violation on the public pages', async ({ page }) => {
+      await tourPublicPages(page, (viewName) => expectNoViolations(page, viewName));
+    });
+
+    for (const [area, tourArea] of Object.entries({
+      logbook: tourLogbook,
+      reports: tourReports,
+      settings: tourSettings,
+    })) {
+      test(`finds no violation in the ${area} pages`, async ({ page, account }) => {
+        await seedDemoAccount(account);
+        await tourArea(page, (viewName) => expectNoViolations(page, viewName));
+      });
+    }
+  });
+}
