@@ -2,9 +2,10 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner, LoadingState } from '../../../components/ui';
+import { LoadingState } from '../../../components/ui';
 import { RADIUS, useTheme } from '../../../theme';
 import { useReceiptImageUri } from '../../sync/hooks/use-receipt-image-uri';
+import { DownloadErrorBanner } from '../../trips/components/DownloadErrorBanner';
 
 export function ReceiptImage({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation('expenses');
@@ -23,18 +24,10 @@ export function ReceiptImage({ uri }: { uri: string }): ReactElement {
 }
 
 export function StoredReceiptImage({ expenseId, receiptUri }: { expenseId: string; receiptUri: string }): ReactElement {
-  const { t } = useTranslation(['expenses', 'common']);
+  const { t } = useTranslation('expenses');
   const { data: uri, isError, refetch } = useReceiptImageUri(expenseId, receiptUri);
   if (uri) return <ReceiptImage uri={uri} />;
-  if (!isError) return <LoadingState />;
-  return (
-    <Banner
-      tone="neutral"
-      icon="cloud-offline-outline"
-      message={t('receipt.unavailable')}
-      action={{ label: t('common:retry'), onPress: refetch }}
-    />
-  );
+  return isError ? <DownloadErrorBanner message={t('receipt.unavailable')} onRetry={refetch} /> : <LoadingState />;
 }
 
 const styles = StyleSheet.create({

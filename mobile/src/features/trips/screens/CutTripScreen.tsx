@@ -6,7 +6,7 @@ import { useTripAggregate } from '../../../database/hooks/use-records';
 import type { ScreenProps } from '../../../navigation/navigation.types';
 import { useTrack } from '../../sync/hooks/use-track';
 import { CutEditor } from '../components/cut/CutEditor';
-import { TrackUnavailableBanner } from '../components/TrackUnavailableBanner';
+import { DownloadErrorBanner } from '../components/DownloadErrorBanner';
 import type { CutMode } from '../services/cut-trip.service';
 
 function TrackLoader({ aggregate, mode }: { aggregate: TripAggregate; mode: CutMode }): ReactElement {
@@ -15,7 +15,7 @@ function TrackLoader({ aggregate, mode }: { aggregate: TripAggregate; mode: CutM
   if (points) return <CutEditor aggregate={aggregate} points={points} mode={mode} />;
   return (
     <Screen title={t(`${mode}.title`)}>
-      {isError ? <TrackUnavailableBanner onRetry={refetch} /> : <LoadingState />}
+      {isError ? <DownloadErrorBanner message={t('trackUnavailable')} onRetry={refetch} /> : <LoadingState />}
     </Screen>
   );
 }
