@@ -1,6 +1,5 @@
 export * from './apply-mutations';
 export * from './canonical-json';
-export { hasExpenseChanged, hasTripChanged } from './claimed-trips';
 export * from './jpeg';
 export * from './mutations';
 export * from './protocol';
