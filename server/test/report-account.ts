@@ -1,7 +1,7 @@
 import { type Report, tagRecords } from '@veilogg/domain/records';
 import { listReceiptVouchers, type ReportSource } from '@veilogg/domain/reports';
 import { buildProfile, buildRecipient } from '@veilogg/domain/test/builders';
-import { buildClaim, buildReportSource, tagSourceRecords } from '@veilogg/domain/test/report-builders';
+import { buildClaim, buildReportSource, SIGNED_AT, tagSourceRecords } from '@veilogg/domain/test/report-builders';
 import { extractText } from 'unpdf';
 import type { TestServer } from './test-server';
 
@@ -21,7 +21,7 @@ export async function createReportAccount(server: TestServer, overrides: Partial
   const recipient = buildRecipient({ ...overrides.recipients?.[0], email: `payroll-${account.userId}@example.com` });
   const profile = buildProfile({ ...overrides.profile, id: account.userId });
   const source = buildReportSource({ ...overrides, email: account.email, profile, recipients: [recipient] });
-  const claim = buildClaim(source);
+  const claim = { ...buildClaim(source), updatedAt: SIGNED_AT };
   await account.seed({ upserts: tagSourceRecords({ ...source, reports: [claim] }) });
 
   return {

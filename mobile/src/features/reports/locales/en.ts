@@ -102,7 +102,7 @@ export const en = {
     empty: 'No trips this year.',
   },
   errors: {
-    offline: 'Veilogg cannot be reached, so nothing was sent. Check your connection and try again.',
+    offline: 'Veilogg cannot be reached. Check your connection and try again.',
     noAnswer: 'No answer came, so the report may have been sent. It is safe to try again: it is e-mailed only once.',
     server: 'The server could not do this. Try again in a moment.',
     device: 'The files could not be prepared. Check that the phone has free storage, and try again.',

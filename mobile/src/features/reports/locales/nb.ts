@@ -104,7 +104,7 @@ export const nb: typeof en = {
     empty: 'Ingen turer dette året.',
   },
   errors: {
-    offline: 'Får ikke kontakt med Veilogg, så ingenting er sendt. Sjekk nettet og prøv igjen.',
+    offline: 'Får ikke kontakt med Veilogg. Sjekk nettet og prøv igjen.',
     noAnswer:
       'Det kom ikke noe svar, så rapporten kan være sendt. Det er trygt å prøve igjen: den sendes bare én gang.',
     server: 'Serveren klarte ikke dette. Prøv igjen om litt.',
