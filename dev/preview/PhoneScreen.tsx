@@ -9,8 +9,8 @@ export function PhoneScreen({ children }: { children: ReactNode }): ReactElement
       {children}
       <div aria-hidden className="system-bar status-bar" style={{ height: FAKE_INSETS.top }}>
         <span>12:00</span>
-        <Ionicons name="cellular" size={15} color="white" />
-        <Ionicons name="battery-full" size={22} color="white" />
+        <Ionicons name="cellular" size={15} color="inherit" />
+        <Ionicons name="battery-full" size={22} color="inherit" />
       </div>
       <div aria-hidden className="system-bar home-indicator" style={{ height: FAKE_INSETS.bottom }} />
     </main>

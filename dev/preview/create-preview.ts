@@ -34,6 +34,9 @@ export async function createPreview(options: PreviewOptions): Promise<Preview> {
   const server = api === 'fake' ? createDemoServer(clock) : null;
   const services = createFakeServices({ backend: server?.adapter ?? api, clock });
   services.localization = createFakeLocalization([new Intl.Locale(language).language]);
+  services.systemUi.setAppearance = (appearance) => {
+    document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  };
   services.files.inlineImages();
 
   const session = createSession(services);

@@ -28,14 +28,12 @@
   border: 10px solid #1b2230;
   border-radius: 48px;
 }
-/* The blend mode keeps the bars legible on both themes. */
 .system-bar {
   position: absolute;
   inset-inline: 0;
   display: flex;
   align-items: center;
-  color: white;
-  mix-blend-mode: difference;
+  color: CanvasText;
   pointer-events: none;
 }
 .status-bar {
@@ -56,11 +54,12 @@
   width: 130px;
   height: 5px;
   border-radius: 3px;
-  background: white;
+  background: CanvasText;
 }
 .controls {
   width: 260px;
   color: #273449;
+  color-scheme: light;
 }
 .controls h1 {
   font-size: 20px;

@@ -21,7 +21,7 @@ export function App({ services, session }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>
+        <KeyboardProvider preload={false}>
           <DataProvider services={services} session={session}>
             <LanguageProvider>
               <ThemeProvider>

@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   return (
     // The outer row keeps the badge as narrow as its text inside a column.
     <Row style={styles.container}>
-      <Row gap="xs" style={[styles.badge, { backgroundColor: colors[surface] }]}>
+      <Row gap="xs" style={[styles.badge, { backgroundColor: colors[surface], borderColor: colors.pressed }]}>
         {icon && <Icon name={icon} size={14} color={foreground} />}
         <AppText variant="label" color={foreground}>
           {label}
@@ -29,5 +29,11 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },
-  badge: { flexShrink: 1, paddingHorizontal: SPACING.sm, paddingVertical: 3, borderRadius: RADIUS.control },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
 });

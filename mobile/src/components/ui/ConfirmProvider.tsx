@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
@@ -54,16 +54,23 @@ const ConfirmContext = createContext<Confirm | null>(null);
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const [dialog, setDialog] = useState<ConfirmDialogProps | null>(null);
 
-  const confirm = useCallback<Confirm>(async (confirmation) => {
-    const isConfirmed = await new Promise<boolean>((onAnswer) => setDialog({ ...confirmation, onAnswer }));
+  const confirm = useCallback<Confirm>(
+    (confirmation) => new Promise((onAnswer) => setDialog({ ...confirmation, onAnswer })),
+    [],
+  );
+
+  // A dialog that is replaced or unmounted counts as cancelled. This has no effect on a promise that is resolved.
+  useEffect(() => () => dialog?.onAnswer(false), [dialog]);
+
+  function handleAnswer(isConfirmed: boolean): void {
+    dialog?.onAnswer(isConfirmed);
     setDialog(null);
-    return isConfirmed;
-  }, []);
+  }
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {dialog && <ConfirmDialog {...dialog} />}
+      {dialog && <ConfirmDialog {...dialog} onAnswer={handleAnswer} />}
     </ConfirmContext>
   );
 }

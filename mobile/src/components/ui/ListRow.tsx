@@ -21,7 +21,7 @@ function RowContent({ title, subtitle, badge, value, icon, tone }: RowContentPro
     <>
       {icon && <IconTile name={icon} tone={tone} />}
       <View style={styles.texts}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, subtitle ? styles.wrappingTitles : null]}>
           <AppText variant="strong">{title}</AppText>
           {subtitle ? (
             <AppText variant="caption" color="secondary">
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
   },
   // With large text, the value wraps to a line below the titles.
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  titles: { flexGrow: 1, flexBasis: '50%', gap: 2 },
+  titles: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  wrappingTitles: { flexBasis: '55%' },
   indicator: { pointerEvents: 'none' },
 });

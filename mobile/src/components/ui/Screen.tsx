@@ -24,6 +24,7 @@ export function Screen({ title, headerRight, footer, isScrollable = true, childr
   const tabBarHeight = use(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const [keyboardClearance, setKeyboardClearance] = useState(DEFAULT_KEYBOARD_CLEARANCE);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isInTab = tabBarHeight !== undefined;
   const Header = isInTab ? TabHeader : PushedHeader;
   const safeArea = {
@@ -41,7 +42,8 @@ export function Screen({ title, headerRight, footer, isScrollable = true, childr
           <KeyboardAwareScrollView
             bottomOffset={keyboardClearance + (footer ? footerHeight : 0)}
             keyboardShouldPersistTaps="handled"
-            style={styles.fill}
+            onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+            style={[styles.scrollView, { borderColor: isScrolled ? colors.border : colors.background }]}
             contentContainerStyle={SCREEN_CONTENT_STYLE}
           >
             <KeyboardClearanceContext value={setKeyboardClearance}>{children}</KeyboardClearanceContext>
@@ -75,6 +77,7 @@ export const SCREEN_CONTENT_STYLE = {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scrollView: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   footer: {
     gap: SPACING.sm,

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING, type Tone, TONE_COLORS, useTheme } from '../../theme';
+import { MAX_CONTENT_WIDTH, RADIUS, type Tone, TONE_COLORS, useTheme } from '../../theme';
 import { type Action, Banner } from './Banner';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
+/** Keeps the back button and the header's actions uncovered. */
+const HEADER_CLEARANCE = 58;
 
 interface ToastProps {
   message: string;
@@ -28,9 +30,9 @@ function ToastBanner({ message, tone = 'success', action }: ToastProps): ReactEl
   }
   const outline = { borderColor: colors[TONE_COLORS[tone].foreground], boxShadow: `0 4px 16px ${colors.pressed}` };
   return (
-    <View style={[styles.toast, outline]}>
+    <Pressable accessible={false} onPress={() => Toast.hide()} style={[styles.toast, outline]}>
       <Banner message={message} tone={tone} action={action && { label: action.label, onPress: handleAction }} />
-    </View>
+    </Pressable>
   );
 }
 
@@ -41,7 +43,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
 }
 
 const styles = StyleSheet.create({

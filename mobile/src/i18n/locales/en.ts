@@ -1,5 +1,4 @@
 export const en = {
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
@@ -9,7 +8,6 @@ export const en = {
   delete: 'Delete',
   deleteNamed: 'Delete {{name}}?',
   done: 'Done',
-  edit: 'Edit',
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',

@@ -1,7 +1,6 @@
 import type { en } from './en';
 
 export const nb: typeof en = {
-  add: 'Legg til',
   back: 'Tilbake',
   cancel: 'Avbryt',
   clear: 'Tøm',
@@ -11,7 +10,6 @@ export const nb: typeof en = {
   delete: 'Slett',
   deleteNamed: 'Slette {{name}}?',
   done: 'Ferdig',
-  edit: 'Rediger',
   retry: 'Prøv igjen',
   save: 'Lagre',
   undo: 'Angre',

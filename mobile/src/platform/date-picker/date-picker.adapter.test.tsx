@@ -5,6 +5,13 @@ import { renderComponent } from '../../../test/support/render-component';
 import { NativeDatePicker } from './date-picker.adapter';
 import type { DatePickerMode } from './date-picker.types';
 
+// The Android build of the library requires its native modules on import. The iOS build runs as it is.
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('react-native').Platform.OS === 'ios'
+    ? jest.requireActual('@react-native-community/datetimepicker')
+    : { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } },
+);
+
 async function renderPicker(mode: DatePickerMode, value: string) {
   const callbacks = { onConfirm: jest.fn(), onDismiss: jest.fn() };
   await renderComponent(<NativeDatePicker mode={mode} title="Start" value={value} {...callbacks} />);
@@ -45,8 +52,7 @@ function buildPicker(onConfirm = jest.fn()) {
 }
 
 function defineAndroidTests() {
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
-  const dismiss = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockImplementation();
+  const { open, dismiss } = jest.mocked(DateTimePickerAndroid);
   beforeEach(() => jest.clearAllMocks());
 
   it('opens a 24-hour dialog in the Europe/Oslo zone', async () => {

@@ -9,11 +9,27 @@ import { type ChoiceProps, type Option, SegmentedControl } from '../SegmentedCon
 import { Sheet } from '../Sheet';
 import { ButtonInput, Field, type FieldProps, useInputFrameStyle } from './Field';
 import { type ControlledProps, useField } from './use-field';
+import { useImmediateValue } from './use-immediate-value';
 
 type SelectInputProps<Value extends string> = FieldProps & ChoiceProps<Value>;
 
 function renderItems(options: Option<string>[]): ReactElement[] {
   return options.map(({ value, label }) => <Picker.Item key={value} value={value} label={label} />);
+}
+
+function Wheel<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const [selectedValue, selectValue] = useImmediateValue(value, onChange);
+  return (
+    <Picker
+      testID={`picker-${label}`}
+      selectedValue={selectedValue}
+      onValueChange={selectValue}
+      itemStyle={{ color: colors.text }}
+    >
+      {renderItems(options)}
+    </Picker>
+  );
 }
 
 /** The iOS picker is a wheel that is always expanded, so it opens in a sheet. */
@@ -24,7 +40,6 @@ function WheelSelect<Value extends string>({
   ...field
 }: SelectInputProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const valueText = options.find((option) => option.value === value)?.label ?? '';
   return (
@@ -36,14 +51,7 @@ function WheelSelect<Value extends string>({
           onDismiss={() => setIsOpen(false)}
           footer={<Button label={t('done')} onPress={() => setIsOpen(false)} />}
         >
-          <Picker
-            testID={`picker-${field.label}`}
-            selectedValue={value}
-            onValueChange={(selectedValue) => onChange(selectedValue)}
-            itemStyle={{ color: colors.text }}
-          >
-            {renderItems(options)}
-          </Picker>
+          <Wheel label={field.label} options={options} value={value} onChange={onChange} />
         </Sheet>
       )}
     </>

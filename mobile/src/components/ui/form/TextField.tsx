@@ -9,6 +9,7 @@ import { IconButton } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Field, type FieldProps, useInputFrameStyle } from './Field';
 import { type ControlledProps, useField } from './use-field';
+import { useImmediateValue } from './use-immediate-value';
 
 /** Makes the return key focus the next input. */
 export const NEXT_INPUT_PROPS = {
@@ -34,9 +35,10 @@ type AppTextInputProps = FieldProps &
 
 export function AppTextInput(props: AppTextInputProps): ReactElement {
   const { label, hint, errorMessage, isLabelHidden, ...otherProps } = props;
-  const { onChange, icon, suffix, trailing, suggestions, isLarge, ...inputProps } = otherProps;
+  const { value, onChange, icon, suffix, trailing, suggestions, isLarge, ...inputProps } = otherProps;
   const field = { label, hint, errorMessage, isLabelHidden };
   const { colors, colorScheme } = useTheme();
+  const [text, changeText] = useImmediateValue(value, onChange);
   const [isFocused, setIsFocused] = useState(false);
   const frameStyle = useInputFrameStyle(field, isFocused);
   const { fontSize, fontWeight, maxScale } = TEXT_VARIANTS[isLarge ? 'title' : 'body'];
@@ -52,7 +54,8 @@ export function AppTextInput(props: AppTextInputProps): ReactElement {
           placeholderTextColor={colors.secondary}
           cursorColor={colors.link}
           {...inputProps}
-          onChangeText={onChange}
+          value={text}
+          onChangeText={changeText}
           onFocus={(event) => {
             setIsFocused(true);
             inputProps.onFocus?.(event);

@@ -2,9 +2,8 @@ import { searchFavourites } from '@veilogg/domain/favourites';
 import { type Favourite, FAVOURITE_KINDS } from '@veilogg/domain/records';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryView, SearchInput, Section } from '../../../components/ui';
+import { Button, EmptyState, ListCard, QueryView, SearchInput, Section } from '../../../components/ui';
 import { useRecords } from '../../../database/hooks/use-records';
-import { PagedListCard } from './PagedListCard';
 
 const PAGE_SIZE = 30;
 
@@ -13,10 +12,25 @@ interface FavouriteListProps {
   renderRow: (favourite: Favourite) => ReactElement;
 }
 
-function SearchableFavourites({
-  favourites,
-  renderRow,
-}: FavouriteListProps & { favourites: Favourite[] }): ReactElement {
+interface LoadedListProps extends FavouriteListProps {
+  favourites: Favourite[];
+}
+
+/** Renders a page at a time, because the screen or sheet around it scrolls and so cannot hold a virtualised list. */
+function PagedFavourites({ favourites, renderRow }: LoadedListProps): ReactElement {
+  const { t } = useTranslation('favourites');
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  return (
+    <ListCard>
+      {favourites.slice(0, rowCount).map(renderRow)}
+      {favourites.length > rowCount && (
+        <Button variant="text" label={t('showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+      )}
+    </ListCard>
+  );
+}
+
+function SearchableFavourites({ favourites, renderRow }: LoadedListProps): ReactElement {
   const { t } = useTranslation('favourites');
   const [query, setQuery] = useState('');
   const matches = searchFavourites(favourites, query);
@@ -29,7 +43,7 @@ function SearchableFavourites({
         .filter(({ items }) => items.length > 0)
         .map(({ kind, items }) => (
           <Section key={kind} title={t(`groups.${kind}`)}>
-            <PagedListCard items={items} pageSize={PAGE_SIZE} renderRow={renderRow} />
+            <PagedFavourites favourites={items} renderRow={renderRow} />
           </Section>
         ))}
     </>

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { FavouriteVisit } from '@veilogg/domain/favourites';
 import { formatDate, toOsloDateTime } from '@veilogg/domain/format';
 import type { Favourite } from '@veilogg/domain/records';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, ListRow, QueryView, Section } from '../../../components/ui';
+import { Button, ListCard, ListRow, QueryView, Section } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 import { useFavouriteVisits } from '../hooks/use-favourite-visits';
-import { PagedListCard } from './PagedListCard';
 
 const PAGE_SIZE = 10;
 
@@ -28,24 +27,25 @@ function VisitRow({ trip, arrivedAt, durationMinutes }: FavouriteVisit): ReactEl
 }
 
 export function VisitHistory({ favourite }: { favourite: Favourite }): ReactElement {
-  const { t } = useTranslation('favourites', { keyPrefix: 'visits' });
+  const { t } = useTranslation('favourites');
+  const [tripCount, setTripCount] = useState(PAGE_SIZE);
   return (
-    <QueryView query={useFavouriteVisits(favourite)}>
-      {(visits) => (
-        <Section title={t('title', { count: visits.length })}>
-          {visits.length === 0 ? (
-            <Card>
-              <AppText color="secondary">{t('empty')}</AppText>
-            </Card>
-          ) : (
-            <PagedListCard
-              items={visits}
-              pageSize={PAGE_SIZE}
-              renderRow={(visit) => <VisitRow key={`${visit.trip.id} ${visit.arrivedAt}`} {...visit} />}
-            />
-          )}
-        </Section>
-      )}
-    </QueryView>
+    <Section title={t('visits.title')}>
+      <QueryView query={useFavouriteVisits(favourite, tripCount)}>
+        {({ visits, hasMore }) => (
+          <ListCard>
+            {visits.length === 0 && (
+              <ListRow icon="time-outline" tone="neutral" title={t('visits.emptyTitle')} subtitle={t('visits.empty')} />
+            )}
+            {visits.map((visit) => (
+              <VisitRow key={`${visit.trip.id} ${visit.arrivedAt}`} {...visit} />
+            ))}
+            {hasMore && (
+              <Button variant="text" label={t('showMore')} onPress={() => setTripCount(tripCount + PAGE_SIZE)} />
+            )}
+          </ListCard>
+        )}
+      </QueryView>
+    </Section>
   );
 }

@@ -22,9 +22,8 @@ export const en = {
   searchUnavailable: 'Address search is not available right now. You can save the address as typed.',
   noAddresses: 'No address found. Check the spelling, or save it as typed.',
   visits: {
-    title_zero: 'No visits yet',
-    title_one: '{{count}} visit',
-    title_other: '{{count}} visits',
+    title: 'Latest visits',
+    emptyTitle: 'No visits yet',
     empty: 'Trips that end or stop here will be listed.',
     stay: '{{count}} min stop',
   },

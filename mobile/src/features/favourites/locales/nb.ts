@@ -24,9 +24,8 @@ export const nb: typeof en = {
   searchUnavailable: 'Adressesøket er ikke tilgjengelig nå. Du kan lagre adressen slik du skrev den.',
   noAddresses: 'Fant ingen adresse. Sjekk stavingen, eller lagre den slik du skrev den.',
   visits: {
-    title_zero: 'Ingen besøk ennå',
-    title_one: '{{count}} besøk',
-    title_other: '{{count}} besøk',
+    title: 'Siste besøk',
+    emptyTitle: 'Ingen besøk ennå',
     empty: 'Her vises turer som slutter eller stopper på stedet.',
     stay: '{{count}} min stopp',
   },

@@ -73,6 +73,18 @@ describe('FavouriteEditorScreen', () => {
     expect(await screen.findByLabelText('Purpose')).toHaveDisplayValue('Kundemøte');
   });
 
+  it('loads older visits on request', async () => {
+    const trip = Array.from({ length: 11 }, (_, index) =>
+      buildTrip({ startedAt: `2026-04-${10 + index}T06:00:00.000Z` }),
+    );
+    await openFavourites({ favourite: [buildFavourite()], trip });
+    await pressButton(/^Eksempel Bygg AS/);
+    await screen.findByText('11.04.2026');
+    expect(screen.queryByText('10.04.2026')).toBeNull();
+    await pressButton('Show more');
+    expect(await screen.findByText('10.04.2026')).toBeOnTheScreen();
+  });
+
   it('keeps the trips of a deleted favourite', async () => {
     const favourite = buildFavourite();
     const phone = await openFavourites({ favourite: [favourite], trip: [buildTrip({ favouriteId: favourite.id })] });

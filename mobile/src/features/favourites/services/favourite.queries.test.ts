@@ -1,5 +1,5 @@
 import type { Favourite, Trip } from '@veilogg/domain/records';
-import { buildFavourite, buildTrip } from '@veilogg/domain/test/builders';
+import { buildFavourite, buildTrip, createTestId } from '@veilogg/domain/test/builders';
 import { addOffset } from '@veilogg/domain/track';
 import { createTestPhone } from '../../../../test/support/test-phone';
 import { listTripsNearFavourite } from './favourite.queries';
@@ -18,7 +18,7 @@ const VISIT = {
 
 async function countMatches(favourite: Favourite, overrides: Partial<Trip>): Promise<number> {
   const { account } = await createTestPhone({ records: { trip: [buildTrip(overrides)] } });
-  const trips = await account.database.read((database) => listTripsNearFavourite(database, favourite));
+  const trips = await account.database.read((database) => listTripsNearFavourite(database, favourite, 10));
   return trips.length;
 }
 
@@ -30,6 +30,10 @@ describe('listTripsNearFavourite', () => {
     ['a visit 149 m away', { visits: [{ ...VISIT, ...NEAR }] }],
   ])('includes a trip with %s', async (_description, overrides) => {
     expect(await countMatches(FAVOURITE, overrides)).toBe(1);
+  });
+
+  it('excludes a nearby end that has another favourite', async () => {
+    expect(await countMatches(FAVOURITE, { endLat: NEAR.lat, endLng: NEAR.lng, favouriteId: createTestId() })).toBe(0);
   });
 
   it('excludes a trip elsewhere', async () => {

@@ -36,6 +36,26 @@ export function RecipientStep({ control, footer, perKmNok, onBack }: RecipientSt
       footer={footer}
       onBack={onBack}
     >
+      <ListCard>
+        <SwitchField
+          control={control}
+          name="hasAgreedRate"
+          title={t('recipient.otherRate')}
+          subtitle={t('recipient.standardRate', { rate: formatNok(perKmNok) })}
+        />
+        {hasAgreedRate && (
+          <View style={styles.rateField}>
+            <TextField
+              control={control}
+              name="agreedRate.perKmNok"
+              label={t('settings:rates.perKm')}
+              suffix={t('settings:rates.unit')}
+              autoFocus
+              {...INPUT_PROPS.rate}
+            />
+          </View>
+        )}
+      </ListCard>
       <Card>
         <SegmentedField
           control={control}
@@ -64,26 +84,6 @@ export function RecipientStep({ control, footer, perKmNok, onBack }: RecipientSt
           {...INPUT_PROPS.recipientEmail}
         />
       </Card>
-      <ListCard>
-        <SwitchField
-          control={control}
-          name="hasAgreedRate"
-          title={t('recipient.otherRate')}
-          subtitle={t('recipient.standardRate', { rate: formatNok(perKmNok) })}
-        />
-        {hasAgreedRate && (
-          <View style={styles.rateField}>
-            <TextField
-              control={control}
-              name="agreedRate.perKmNok"
-              label={t('settings:rates.perKm')}
-              suffix={t('settings:rates.unit')}
-              autoFocus
-              {...INPUT_PROPS.rate}
-            />
-          </View>
-        )}
-      </ListCard>
     </StepLayout>
   );
 }

@@ -6,8 +6,8 @@ export const en = {
     addressPlaceholder: 'Street, postcode and town',
   },
   recipient: {
-    title: 'Who gets the report?',
-    description: 'Nothing is sent until you send it yourself. You can also add this later.',
+    title: 'Rate and recipient',
+    description: 'Who should get your reports? Nothing is sent until you send it yourself.',
     employerName: 'Employer’s name',
     accountantName: 'Accountant’s name',
     email: 'E-mail address for reports',

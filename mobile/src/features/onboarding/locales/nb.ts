@@ -8,8 +8,8 @@ export const nb: typeof en = {
     addressPlaceholder: 'Gate, postnummer og sted',
   },
   recipient: {
-    title: 'Hvem får rapporten?',
-    description: 'Ingenting sendes før du selv sender det. Du kan også legge til dette senere.',
+    title: 'Sats og mottaker',
+    description: 'Hvem skal ha rapportene dine? Ingenting sendes før du selv sender det.',
     employerName: 'Navn på arbeidsgiver',
     accountantName: 'Navn på regnskapsfører',
     email: 'E-postadresse for rapporter',

@@ -87,7 +87,8 @@ export const nb: typeof en = {
     en: 'English',
     light: 'Lyst',
     dark: 'Mørkt',
-    sync: 'Synkronisering',
+    // With the largest text the word is wider than its row, so it has a soft hyphen.
+    sync: 'Synkroni\u00adsering',
   },
   help: {
     section: 'Hjelp og personvern',
