@@ -2,6 +2,7 @@ import type { SignalWarning, TrackPoint, Visit } from '../records';
 import { type Fix, isFixInRecording, isUsableFix, sortFixes } from './fix';
 import { removeOutliers } from './outliers';
 import { listSignalWarnings } from './signal-warnings';
+import { removeSpikes } from './spikes';
 import { buildTrackPoints } from './track-points';
 import { type RecordingOptions, splitIntoTripParts, type TripPart } from './trip-parts';
 import { listVisits } from './visits';
@@ -16,7 +17,7 @@ export interface RecordedTrack extends Pick<TripPart, 'startedAtMs' | 'endedAtMs
 export function buildTracks(fixes: Fix[], options: RecordingOptions): RecordedTrack[] {
   const { startedAtMs, stoppedAtMs } = options;
   const receivedFixes = sortFixes(fixes.filter((fix) => isFixInRecording(fix, startedAtMs, stoppedAtMs)));
-  const goodFixes = removeOutliers(receivedFixes.filter(isUsableFix));
+  const goodFixes = removeSpikes(removeOutliers(receivedFixes.filter(isUsableFix)));
   if (goodFixes.length === 0) {
     return [
       {

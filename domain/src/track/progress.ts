@@ -60,10 +60,8 @@ export function isRecordingExpired({ lastMovedAtMs }: Progress, nowMs: number): 
 
 /** Returns the last point that later fixes will not change. */
 function findSettledPoint(points: TrackPoint[], lastFix: Fix): TrackPoint | undefined {
-  const lastDrivenMs =
-    listSegments(points)
-      .filter((segment) => !isSlow(segment))
-      .at(-1)?.from.timestampMs ?? -Infinity;
+  const drivenSegments = listSegments(points).filter((segment) => !isSlow(segment));
+  const lastDrivenMs = drivenSegments.at(-1)?.from.timestampMs ?? -Infinity;
   const settledUntilMs = Math.max(lastDrivenMs - UNSETTLED_MS, lastFix.timestampMs - UNSETTLED_SLOW_MS);
   return sliceByTime(points, -Infinity, settledUntilMs).at(-1);
 }
@@ -73,6 +71,7 @@ function findCheckpoint(points: TrackPoint[], progress: Progress, lastFix: Fix):
   const previousMs = checkpoint?.untilMs ?? -Infinity;
   if (pausedAtMs !== null) {
     // Silence that ends on the same spot is a standstill, so a seed dated at the arrival continues the pause.
+    // `lastFix` stays after the checkpoint, as the end of that silence.
     const seed = { ...lastFix, timestampMs: pausedAtMs };
     return lastFix.timestampMs - previousMs > PAUSED_CHECKPOINT_INTERVAL_MS
       ? { distanceM, seed, untilMs: lastFix.timestampMs - 1 }
@@ -93,8 +92,8 @@ export function advanceProgress(previous: Progress, fixes: Fix[], startedAtMs: n
   const options = { startedAtMs, stoppedAtMs: fixes.at(-1)?.timestampMs ?? startedAtMs, hasAutoPause: true };
   const tracks = buildTracks(checkpoint ? [checkpoint.seed, ...fixes] : fixes, options);
   const { points, finalPause } = getSpan(tracks).to;
-  const lastFix = finalPause?.to ?? points.at(-1);
-  if (!lastFix) return { progress: previous, points: [] };
+  const trackEnd = finalPause?.to ?? points.at(-1);
+  if (!trackEnd) return { progress: previous, points: [] };
 
   const pausedAtMs = finalPause?.from.timestampMs ?? null;
   const lastMove = listSegments(points)
@@ -102,13 +101,13 @@ export function advanceProgress(previous: Progress, fixes: Fix[], startedAtMs: n
     .at(-1);
   const progress: Progress = {
     distanceM: tracks.reduce((totalM, track) => totalM + getTrackLengthM(track.points), checkpoint?.distanceM ?? 0),
-    lastFix: fixes.at(-1) ?? lastFix,
+    lastFix: fixes.at(-1) ?? trackEnd,
     lastMovedAtMs: pausedAtMs ?? lastMove?.to.timestampMs ?? previous.lastMovedAtMs,
     pausedAtMs,
     checkpoint,
   };
   return {
-    progress: { ...progress, checkpoint: findCheckpoint(points, progress, lastFix) },
+    progress: { ...progress, checkpoint: findCheckpoint(points, progress, trackEnd) },
     points: sliceByTime(
       tracks.flatMap((track) => track.points),
       (checkpoint?.untilMs ?? -Infinity) + 1,
