@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'no.veilogg.app';
 const BRAND_COLOR = '#2D6AF4';
@@ -33,6 +34,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // Plain HTTP reaches only a development server on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APPLICATION_ID,
@@ -95,4 +98,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** expo-task-manager declares background fetch, which a location task does not need. */
+function removeBackgroundFetch(baseConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(baseConfig, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes = ['location'];
+    return plistConfig;
+  });
+}
+
+export default removeBackgroundFetch(config);
