@@ -57,6 +57,7 @@ export function createFakeLocation(clock: AdjustableClock): FakeLocation {
     async deliverFixes(fixes) {
       const newestMs = fixes.reduce((maxMs, fix) => Math.max(maxMs, fix.timestampMs), 0);
       clock.advanceBy(Math.max(0, newestMs - clock.getNowMs()));
+      location.latestFix = fixes.find((fix) => fix.timestampMs === newestMs) ?? location.latestFix;
       if (location.activeUpdates) await handleFixes?.(fixes);
     },
     async driveRoute([start, ...targets], speedKmh = 60) {

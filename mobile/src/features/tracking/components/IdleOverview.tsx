@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { QueryView } from '../../../components/ui';
 import { usePeriodTrips } from '../../../database/hooks/use-records';
 import { useNowMs } from '../hooks/use-now';
+import { LatestTrip } from './LatestTrip';
 import { LocationAccessBanner } from './LocationAccessBanner';
 import { MonthSummary } from './MonthSummary';
 import { PendingTasks } from './PendingTasks';
@@ -16,8 +17,9 @@ export function IdleOverview(): ReactElement {
         <>
           <MonthSummary month={month} aggregates={aggregates} />
           <LocationAccessBanner />
-          <PendingTasks month={month} draftCount={aggregates.filter(({ trip }) => trip.state === 'draft').length} />
+          <PendingTasks month={month} />
           <ShortcutTiles />
+          <LatestTrip aggregate={aggregates.at(-1)} />
         </>
       )}
     </QueryView>

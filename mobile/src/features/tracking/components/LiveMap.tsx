@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RouteMap } from '../../../components/map/RouteMap';
-import { Card, EmptyState } from '../../../components/ui';
+import { AppText, Card, Icon } from '../../../components/ui';
 import { useLivePoints } from '../hooks/use-recording';
 
 export function LiveMap(): ReactElement {
@@ -10,12 +10,16 @@ export function LiveMap(): ReactElement {
   const { data: points = [] } = useLivePoints();
   if (points.length > 0) return <RouteMap points={points} isLive style={styles.map} />;
   return (
-    <Card style={styles.map}>
-      <EmptyState icon="locate-outline" message={t('recording.mapPending')} />
+    <Card style={[styles.map, styles.placeholder]}>
+      <Icon name="locate-outline" size={28} />
+      <AppText color="secondary" align="center">
+        {t('recording.mapPending')}
+      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1 },
+  map: { flexGrow: 1, minHeight: 160 },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
 });

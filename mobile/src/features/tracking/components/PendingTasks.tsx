@@ -1,29 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMonths, getMonthName } from '@veilogg/domain/format';
+import { addMonths, formatMonth, getMonthName } from '@veilogg/domain/format';
 import type { CalendarMonth } from '@veilogg/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
+import { useOldestDrafts } from '../hooks/use-oldest-drafts';
 import { useUnclaimedTripCount } from '../hooks/use-unclaimed-trip-count';
 
-/** What stands between the driver and their pay: the drafts of `month`, and the unclaimed trips of the month before. */
-export function PendingTasks({ month, draftCount }: { month: CalendarMonth; draftCount: number }): ReactElement | null {
+/** Links to the drafts of the oldest month that has any, and to the unclaimed trips of the month before `month`. */
+export function PendingTasks({ month }: { month: CalendarMonth }): ReactElement | null {
   const { t } = useTranslation('tracking');
   const navigation = useNavigation();
   const language = useLanguage();
   const lastMonth = addMonths(month, -1);
-  const unclaimedCount = useUnclaimedTripCount(lastMonth) ?? 0;
-  if (draftCount === 0 && unclaimedCount === 0) return null;
+  const { data: unclaimedCount = 0 } = useUnclaimedTripCount(lastMonth);
+  const { data: drafts } = useOldestDrafts();
+  if (!drafts && unclaimedCount === 0) return null;
 
   return (
     <ListCard>
-      {draftCount > 0 && (
+      {drafts && (
         <ListRow
           icon="create-outline"
           tone="warning"
-          title={t('shortcuts.drafts', { count: draftCount })}
-          onPress={() => navigation.navigate('Review', { month })}
+          title={t('shortcuts.drafts', { count: drafts.tripCount })}
+          subtitle={
+            drafts.month === month
+              ? undefined
+              : t('shortcuts.draftsMonth', { month: formatMonth(drafts.month, language) })
+          }
+          onPress={() => navigation.navigate('Review', { month: drafts.month })}
         />
       )}
       {unclaimedCount > 0 && (

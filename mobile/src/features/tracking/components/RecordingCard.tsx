@@ -3,29 +3,40 @@ import type { Progress } from '@veilogg/domain/track';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, Row } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
+import { SPACING } from '../../../theme';
 import { useCurrentPlace } from '../hooks/use-current-place';
 
-/** Returns `mm:ss`, and `h:mm:ss` from one hour. */
+/** Returns `h:mm:ss`, which cannot be mistaken for a time of day. */
 function formatElapsedTime(elapsedMs: number): string {
-  const minutesAndSeconds = moment.utc(elapsedMs).format('mm:ss');
-  return elapsedMs < HOUR_MS ? minutesAndSeconds : `${Math.floor(elapsedMs / HOUR_MS)}:${minutesAndSeconds}`;
+  return `${Math.floor(elapsedMs / HOUR_MS)}:${moment.utc(elapsedMs).format('mm:ss')}`;
 }
 
 export function RecordingCard({ progress, elapsedMs }: { progress: Progress; elapsedMs: number }): ReactElement {
   const { t } = useTranslation('tracking');
-  const { formatKm } = useFormat();
+  const { formatDecimal } = useFormat();
   const currentPlace = useCurrentPlace(progress);
   return (
     <Card variant="summary">
-      <Row isWrapping justify="space-between" align="baseline">
-        <View accessible accessibilityHint={t('recording.distance')}>
-          <AppText variant="amount">{formatKm(progress.distanceM / 1000)}</AppText>
+      <Row isWrapping justify="space-between" align="flex-start">
+        <View accessible>
+          <AppText variant="label" color="secondary">
+            {t('recording.distance')}
+          </AppText>
+          <AppText variant="amount">
+            {formatDecimal(progress.distanceM / 1000, 1)}
+            <AppText variant="figure" color="secondary">
+              {' km'}
+            </AppText>
+          </AppText>
         </View>
-        <View accessible role="timer" accessibilityHint={t('recording.elapsed')}>
-          <AppText variant="title" color="secondary">
+        <View accessible>
+          <AppText variant="label" color="secondary">
+            {t('recording.elapsed')}
+          </AppText>
+          <AppText variant="title" style={styles.timer}>
             {formatElapsedTime(elapsedMs)}
           </AppText>
         </View>
@@ -39,3 +50,8 @@ export function RecordingCard({ progress, elapsedMs }: { progress: Progress; ela
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Puts the smaller figure on the baseline of the distance.
+  timer: { marginTop: SPACING.md },
+});

@@ -16,7 +16,7 @@ export function useMonthlyReminder(): void {
   const { notifications } = useServices();
   const [isEnabled] = usePreference('monthlyReminder');
   const { month, deliverAtMs } = getNextReminder(useNowMs());
-  const tripCount = useUnclaimedTripCount(month);
+  const { data: tripCount } = useUnclaimedTripCount(month);
   const title = t('notifications.monthlyTitle', { month: getMonthName(month, useLanguage()) });
 
   useEffect(() => {

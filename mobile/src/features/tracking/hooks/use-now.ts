@@ -8,8 +8,8 @@ export function useNowMs(intervalMs?: number): number {
   useEffect(() => appState.subscribeToForeground(() => setNowMs(clock.getNowMs())), [appState, clock]);
   useEffect(() => {
     if (intervalMs === undefined) return;
-    const timer = setInterval(() => setNowMs(clock.getNowMs()), intervalMs);
+    const timer = setInterval(() => appState.isInForeground() && setNowMs(clock.getNowMs()), intervalMs);
     return () => clearInterval(timer);
-  }, [clock, intervalMs]);
+  }, [appState, clock, intervalMs]);
   return nowMs;
 }

@@ -1,10 +1,8 @@
-import { getMonthPeriod } from '@veilogg/domain/format';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { CalendarMonth } from '@veilogg/domain/records';
-import { isTripClaimed } from '@veilogg/domain/trips';
-import { usePeriodTrips } from '../../../database/hooks/use-records';
+import { useLocalQuery } from '../../../database/hooks/use-local-query';
+import { countUnclaimedWorkTrips } from '../../reports/services/report.queries';
 
-/** Counts the month's work trips that are in no sent report. Undefined while loading. */
-export function useUnclaimedTripCount(month: CalendarMonth): number | undefined {
-  const { data: aggregates } = usePeriodTrips(getMonthPeriod(month));
-  return aggregates?.filter(({ trip }) => trip.type === 'work' && !isTripClaimed(trip)).length;
+export function useUnclaimedTripCount(month: CalendarMonth): UseQueryResult<number> {
+  return useLocalQuery(['unclaimedTripCount', month], (database) => countUnclaimedWorkTrips(database, month));
 }

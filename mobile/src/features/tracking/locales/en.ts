@@ -19,11 +19,16 @@ export const en = {
   shortcuts: {
     drafts_one: '{{count}} trip needs a purpose',
     drafts_other: '{{count}} trips need a purpose',
+    draftsMonth: 'From {{month}}',
     unsent: 'Send the report for {{month}}',
     unsentTrips_one: '{{count}} work trip is not claimed yet',
     unsentTrips_other: '{{count}} work trips are not claimed yet',
     addTrip: 'Add trip',
     favourites: 'Favourites',
+  },
+  latestTrip: {
+    title: 'Latest trip',
+    empty: 'Press Start before you drive, and put the phone away. Veilogg measures the distance.',
   },
   recording: {
     title: 'On the road',
@@ -39,7 +44,7 @@ export const en = {
       noSignal: 'No GPS signal',
       interrupted: 'Not recording',
     },
-    paused: 'Parked since {{time}}. The trip resumes when you drive, and Stop ends it at {{time}}.',
+    paused: 'Parked since {{time}}. Drive on, or press Stop to end the trip at\u00a0{{time}}.',
     noSignal: 'Last position {{count}} min ago. When the signal returns, the gap counts as a straight line.',
     writeFailed: 'Positions cannot be saved. Free up some storage on the phone. What is recorded so far is safe.',
     updatesFailed: 'The phone is not delivering positions. What is recorded so far is safe.',

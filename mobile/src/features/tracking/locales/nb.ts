@@ -20,11 +20,16 @@ export const nb: typeof en = {
   shortcuts: {
     drafts_one: '{{count}} tur mangler formål',
     drafts_other: '{{count}} turer mangler formål',
+    draftsMonth: 'Fra {{month}}',
     unsent: 'Send rapporten for {{month}}',
     unsentTrips_one: '{{count}} jobbtur er ikke sendt inn',
     unsentTrips_other: '{{count}} jobbturer er ikke sendt inn',
     addTrip: 'Legg til tur',
     favourites: 'Favoritter',
+  },
+  latestTrip: {
+    title: 'Siste tur',
+    empty: 'Trykk Start før du kjører, og legg bort telefonen. Veilogg måler avstanden.',
   },
   recording: {
     title: 'Underveis',
@@ -40,7 +45,7 @@ export const nb: typeof en = {
       noSignal: 'Ingen GPS',
       interrupted: 'Registrerer ikke',
     },
-    paused: 'Parkert siden {{time}}. Turen fortsetter når du kjører, og Stopp avslutter den kl. {{time}}.',
+    paused: 'Parkert siden {{time}}. Kjør videre, eller trykk Stopp for å avslutte turen kl.\u00a0{{time}}.',
     noSignal: 'Siste posisjon for {{count}} min siden. Når signalet er tilbake, regnes strekningen som en rett linje.',
     writeFailed: 'Posisjonene kan ikke lagres. Frigjør plass på telefonen. Det som er registrert så langt, er trygt.',
     updatesFailed: 'Telefonen leverer ikke posisjoner. Det som er registrert så langt, er trygt.',

@@ -4,7 +4,6 @@ import { QueryView, Screen } from '../../../components/ui';
 import { useProfile } from '../../../database/hooks/use-records';
 import { IdleOverview } from '../components/IdleOverview';
 import { LiveMap } from '../components/LiveMap';
-import { RecordingBadge } from '../components/RecordingBadge';
 import { RecordingOverview } from '../components/RecordingOverview';
 import { TripButton } from '../components/TripButton';
 import { useRecording } from '../hooks/use-recording';
@@ -18,8 +17,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen
-      title={recording ? t('recording.title') : greeting}
-      headerRight={recording && <RecordingBadge recording={recording} />}
+      title={recording ? undefined : greeting}
       footer={recording !== undefined && <TripButton recording={recording} />}
     >
       {recording ? (

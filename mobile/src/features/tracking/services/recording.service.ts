@@ -55,7 +55,9 @@ export async function startRecording(account: Account): Promise<void> {
   await getRecorderState(account).mutex.runExclusive(() =>
     account.database.write((transaction) => insertRecording(transaction, startedAtMs)),
   );
-  await resumeRecording(account);
+  const expiredTripIds = await resumeRecording(account);
+  // The recording that was running had expired and is now a draft, so the new one is yet to begin.
+  if (expiredTripIds.length > 0) await startRecording(account);
 }
 
 export function stopRecording(account: Account): Promise<DraftTripIds> {
@@ -77,7 +79,8 @@ export function recordFixes(account: Account, fixes: Fix[]): Promise<DraftTripId
     if (getPauseNotificationTimeMs(progress) > getPauseNotificationTimeMs(recording.progress)) {
       await schedulePauseNotification(account, progress);
     }
-    refreshQueries(account, RECORDING_QUERY_KEY);
+    // With the screen locked, drawing the map and looking up the place would only drain the battery.
+    if (account.services.appState.isInForeground()) refreshQueries(account, RECORDING_QUERY_KEY);
     return [];
   });
 }
