@@ -68,6 +68,7 @@ CREATE INDEX `trips_by_start` ON `trips` (`started_at`);--> statement-breakpoint
 CREATE INDEX `trips_by_end` ON `trips` (`ended_at`);--> statement-breakpoint
 CREATE INDEX `trips_by_state` ON `trips` (`state`,`started_at`);--> statement-breakpoint
 CREATE INDEX `trips_by_favourite` ON `trips` (`favourite_id`,`started_at`);--> statement-breakpoint
+CREATE INDEX `trips_with_passengers` ON `trips` (`started_at`) WHERE json_extract(record, '$.passengerCount') > 0;--> statement-breakpoint
 CREATE INDEX `trips_by_report` ON `trips` (`report_id`,`type`,`started_at`);--> statement-breakpoint
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -105,4 +106,36 @@ CREATE TABLE `sync_state` (
 	`cursor` text,
 	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
 	`last_synced_at` text
+);
+--> statement-breakpoint
+CREATE TABLE `queued_deliveries` (
+	`report_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `toll_point_cache` (
+	`e_tag` text,
+	`is_backfilled` integer NOT NULL,
+	`toll_points` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recording_fixes` (
+	`is_usable` integer NOT NULL,
+	`timestamp_ms` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`accuracy_m` real,
+	PRIMARY KEY(`is_usable`, `timestamp_ms`, `lat`, `lng`)
+);
+--> statement-breakpoint
+CREATE TABLE `recording_points` (
+	`timestamp_ms` integer PRIMARY KEY NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`accuracy_m` real,
+	`is_after_gap` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recordings` (
+	`started_at_ms` integer PRIMARY KEY NOT NULL,
+	`progress` text NOT NULL
 );

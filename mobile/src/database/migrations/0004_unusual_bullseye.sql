@@ -1,1 +1,0 @@
-CREATE INDEX `trips_with_passengers` ON `trips` (`started_at`) WHERE json_extract(record, '$.passengerCount') > 0;
