@@ -1,12 +1,22 @@
-import { formatRecordKey, getRecordKey, isTombstone, type RecordVersion } from '@veilogg/domain/sync';
+import type { Trip } from '@veilogg/domain/records';
+import { formatRecordKey, getRecordKey, isTombstone, type RecordVersion, selectRecords } from '@veilogg/domain/sync';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from './database';
+import { findRecord } from './record.queries';
 import { isInList } from './sql-lists';
 import { rollbackVersions, syncQueue } from './sync.tables';
 import { storeVersions } from './version.queries';
 
 export function formatVersionKey(version: RecordVersion): string {
   return formatRecordKey(getRecordKey(version));
+}
+
+/** A trip whose edit is queued or failed must still learn that it is claimed, or a new report would claim it again. */
+async function storeClaims(transaction: Database, serverTrips: Trip[]): Promise<void> {
+  for (const { id, reportId } of serverTrips) {
+    const trip = reportId === null ? null : await findRecord(transaction, 'trip', id);
+    if (trip) await storeVersions(transaction, [{ kind: 'trip', record: { ...trip, reportId } }]);
+  }
 }
 
 /**
@@ -29,6 +39,8 @@ export async function storeServerVersions(transaction: Database, versions: Recor
     transaction,
     versions.filter((version) => !editedKeys.has(formatVersionKey(version))),
   );
+  const skippedVersions = versions.filter((version) => editedKeys.has(formatVersionKey(version)));
+  await storeClaims(transaction, selectRecords(skippedVersions, 'trip'));
 }
 
 /** Call after the last page of a pull. Returns whether any record was rolled back. */

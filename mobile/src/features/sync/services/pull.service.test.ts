@@ -58,6 +58,17 @@ describe('pull', () => {
     expect(await readQueue(phone)).toEqual({ pendingCount: 0, failedRecords: [] });
   });
 
+  it('gives a trip with a failed edit the claim of a report that was sent elsewhere', async () => {
+    const trip = buildTrip();
+    const phone = await createTestPhone({ records: { trip: [trip] } });
+    await saveTrips(phone, { ...trip, passengerCount: 9 });
+
+    phone.serverAccount.writeVersions(tagRecords('trip', [{ ...trip, state: 'reported', reportId: 'report' }]));
+    await phone.account.sync.run();
+
+    expect(await phone.listRecords('trip')).toMatchObject([{ passengerCount: 9, reportId: 'report' }]);
+  });
+
   it('returns a trip to reported when the expense edit that changed it is superseded', async () => {
     const trip = buildTrip({ state: 'reported', reportId: 'report' });
     const expense = buildExpense({ tripId: trip.id });
