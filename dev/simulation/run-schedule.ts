@@ -10,7 +10,7 @@ import { buildNewRecord, RECEIPT_BYTES, writeMarker } from './marked-records';
 import type { Edit, RequestEvent, Schedule, Step } from './schedule';
 import type { SimulatedDevice } from './simulated-device';
 
-export interface Simulation {
+interface Simulation {
   devices: SimulatedDevice[];
   history: EditHistory;
   /** Moves the true time forward, for the server and every device. */

@@ -19,6 +19,10 @@ export const SCENES: Scene[] = [
       await phone.pressControl(auth.code.request);
       await phone.waitForText(auth.code.checkInbox);
       await phone.captureScreen('auth-reset-password');
+
+      await phone.page.evaluate(() => window.preview.session.state.setState({ status: 'failed', error: null }, true));
+      await phone.waitForText(auth.sessionFailed.title);
+      await phone.captureScreen('auth-session-failed');
     },
   },
   {

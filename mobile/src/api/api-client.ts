@@ -3,7 +3,7 @@ import { ApiError } from './api-error';
 import type { Method, PathFor, RequestOptions, ResponseBody, UntypedOptions } from './api.types';
 import { hasContentType, sendRequest } from './send-request';
 
-export interface Authentication {
+interface Authentication {
   getToken(): Promise<string>;
   /** Runs for each 401, before the request rejects. */
   handleUnauthorized(error: ApiError, refusedToken: string): Promise<void>;

@@ -5,7 +5,7 @@ import { openAccount } from './open-account';
 import type { Session, SessionState } from './session.types';
 import { findUserToken } from './user-api';
 
-export type SignInResponse = ResponseBody<'post', '/auth/login'>;
+type SignInResponse = ResponseBody<'post', '/auth/login'>;
 
 type SignedInUser = NonNullable<Preferences['signedInUser']>;
 

@@ -32,7 +32,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         label={t('deletion.submit')}
         isDisabled={!isAcknowledged}
         isLoading={deletion.isPending}
-        onPress={confirmDeletion}
+        onPress={() => void confirmDeletion()}
       />
     </>
   );

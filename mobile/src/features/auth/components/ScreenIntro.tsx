@@ -17,7 +17,7 @@ export function ScreenIntro({ icon, tone, title, message }: ScreenIntroProps): R
       <AppText role="heading" variant="figure" align="center">
         {title}
       </AppText>
-      <AppText color="secondary" align="center">
+      <AppText color="secondary" align="center" style={styles.message}>
         {message}
       </AppText>
     </Column>
@@ -26,4 +26,5 @@ export function ScreenIntro({ icon, tone, title, message }: ScreenIntroProps): R
 
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', padding: SPACING.sm },
+  message: { alignSelf: 'stretch' },
 });

@@ -28,7 +28,7 @@ export const en = {
     requestMessage: 'We send you six digits, so you need no password.',
     request: 'Send code',
     checkInbox: 'Check your e-mail',
-    sentTo: 'We sent a six-digit code to {{email}}. It is valid for 10 minutes.',
+    sentTo: 'We sent a six-digit code to {{email}}. It is valid for 10\u00a0minutes.',
     confirmAddress: 'Confirm address',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',

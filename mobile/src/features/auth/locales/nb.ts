@@ -30,7 +30,7 @@ export const nb: typeof en = {
     requestMessage: 'Vi sender deg seks sifre, så du slipper passord.',
     request: 'Send kode',
     checkInbox: 'Sjekk e-posten din',
-    sentTo: 'Vi har sendt en sekssifret kode til {{email}}. Den gjelder i 10 minutter.',
+    sentTo: 'Vi har sendt en sekssifret kode til {{email}}. Den gjelder i 10\u00a0minutter.',
     confirmAddress: 'Bekreft adressen',
     resend: 'Send ny kode',
     resent: 'En ny kode er på vei.',

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Banner, Column, Logo, Screen } from '../../../components/ui';
+import { AppText, Banner, Column, Logo, Row, Screen } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/navigation.types';
 import { useSessionState } from '../../../providers/session-context';
 import { SPACING } from '../../../theme';
@@ -19,11 +19,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <Screen>
       <Column style={styles.content}>
-        <Column gap="xs" style={styles.brand}>
-          <Logo size={56} />
-          <AppText role="heading" variant="title">
-            Veilogg
-          </AppText>
+        <Column gap="sm" style={styles.brand}>
+          <Row>
+            <Logo size={48} />
+            <AppText role="heading" variant="title">
+              Veilogg
+            </AppText>
+          </Row>
           <AppText color="secondary" align="center">
             {t('signIn.tagline')}
           </AppText>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { AppText, Banner, Button, Column, Screen } from '../../../components/ui';
-import { SPACING } from '../../../theme';
+import { SPACING, useTheme } from '../../../theme';
 import { ScreenIntro } from '../../auth/components/ScreenIntro';
 import { useSignOut } from '../../auth/hooks/use-sign-out';
 import { useRetrySync } from '../hooks/use-retry-sync';
@@ -12,6 +12,7 @@ import { useSyncStatus } from '../hooks/use-sync-status';
 export function RestoringScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'auth', 'common']);
   const { isSyncing, error, restoreProgress } = useSyncStatus();
+  const { colors } = useTheme();
   const retrySync = useRetrySync();
   const signOut = useSignOut();
   const { pulledCount, remainingCount } = restoreProgress;
@@ -22,7 +23,11 @@ export function RestoringScreen(): ReactElement {
       <Column style={styles.content}>
         <ScreenIntro icon="cloud-download-outline" title={t('restore.title')} message={t('restore.message')} />
         <View style={styles.barContainer}>
-          <ProgressBar progress={fraction} accessibilityLabel={t('restore.title')} style={styles.bar} />
+          <ProgressBar
+            progress={fraction}
+            accessibilityLabel={t('restore.title')}
+            style={[styles.bar, { backgroundColor: colors.border }]}
+          />
         </View>
         <AppText variant="strong" align="center">
           {t('restore.percent', { percent: Math.floor(fraction * 100) })}

@@ -8,10 +8,13 @@ import { commitMutations } from '../../../database/commit-changes';
 import type { Database } from '../../../database/database';
 import { findRecord } from '../../../database/record.queries';
 import { geocodingQueue } from '../../../database/sync.tables';
+import { resolveLanguage } from '../../../i18n/resolve-language';
 import type { Account } from '../../../session/account.types';
 
 export async function fetchAddress(account: Account, { lat, lng }: Position): Promise<string> {
-  const { address } = await account.api.requestJson('get', '/geo/reverse', { query: { lat, lng } });
+  const preferences = await account.preferences.read();
+  const language = resolveLanguage(preferences.language, account.services.localization.getLanguageCodes());
+  const { address } = await account.api.requestJson('get', '/geo/reverse', { query: { lat, lng, language } });
   if (!address) throw new ApiError('unexpected_response', 200);
   return address.slice(0, LIMITS.maxAddressLength);
 }

@@ -1,8 +1,8 @@
-import { toInstant } from '@veilogg/domain/format';
 import type { PullPage } from '@veilogg/domain/sync';
 import { refreshQueries } from '../../../database/refresh-queries';
 import { rollBackUnconfirmedChanges, storeServerVersions } from '../../../database/server-versions';
 import { getSyncState, updateSyncState } from '../../../database/sync-state.queries';
+import { getNow } from '../../../platform/clock/get-now';
 import type { Account } from '../../../session/account.types';
 import { measureClockOffsetMs } from './clock-offset';
 import { storeRates } from './rate.queries';
@@ -27,7 +27,7 @@ function reportRestoreProgress({ sync }: Account, { changes, remainingCount }: P
 }
 
 async function finishPull(account: Account): Promise<void> {
-  const lastSyncedAt = toInstant(account.services.clock.getNowMs());
+  const lastSyncedAt = getNow(account.services.clock);
   const hasRolledBack = await account.database.write(async (transaction) => {
     await updateSyncState(transaction, { lastSyncedAt });
     return rollBackUnconfirmedChanges(transaction);

@@ -40,7 +40,7 @@ export async function getQueueSummary(database: Database): Promise<QueueSummary>
 }
 
 /** Returns the id of the trip that the record is or belongs to. */
-export function findTripId(version: TaggedRecord | undefined): string | null {
+function findTripId(version: TaggedRecord | undefined): string | null {
   if (version?.kind === 'trip') return version.record.id;
   return version && 'tripId' in version.record ? version.record.tripId : null;
 }

@@ -1,7 +1,7 @@
 import { formatRecordKey, listReferences, type Mutation } from '@veilogg/domain/sync';
 import type { QueueEntry } from '../../../database/sync.tables';
 
-/** Lists the mutations to push: those that have not failed, and those that failed for want of one of them. */
+/** Lists the mutations to push: those that have not failed, and those rejected for a reference to one of them. */
 export function listUnblockedMutations(entries: QueueEntry[]): Mutation[] {
   const editsByKey = new Map(entries.filter(({ type }) => type === 'edit').map((entry) => [entry.recordKey, entry]));
 
