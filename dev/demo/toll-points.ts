@@ -41,6 +41,7 @@ export const DEMO_TOLL_POINTS: TollPoint[] = [
   {
     ...createStation('demo-border', 'Bygrensen Vest', getSegment(reverseDrive(DEMO_DRIVES.architect), 4)),
     isOneWay: true,
+    hourRuleGroup: 'demo-border',
   },
   createQuay('demo-moss', 'Moss ferjekai', ferrySegment.from),
   createQuay('demo-horten', 'Horten ferjekai', ferrySegment.to),
