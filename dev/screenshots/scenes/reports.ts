@@ -1,8 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ReportFileFormat } from '@veilogg/domain/reports';
-import { findChromiumPath } from '../../../server/src/modules/reports/chromium-path';
-import { createPdfPrinter, launchChromium } from '../../../server/src/modules/reports/pdf-printer';
 import type { Phone, Scene } from '../scene';
 
 async function generateReport(phone: Phone): Promise<void> {
@@ -101,13 +99,12 @@ export const SCENES: Scene[] = [
     name: 'reports-files',
     async run(phone) {
       await generateReport(phone);
-      const html = (await readReportFile(phone, 'pdf')).toString();
-      const printer = createPdfPrinter(() => launchChromium(findChromiumPath(process.env.CHROMIUM_PATH)));
-      await writeFile(
-        path.join(phone.outputDirectory, 'report.pdf'),
-        await printer.printPdf(html).finally(printer.close),
-      );
       await writeFile(path.join(phone.outputDirectory, 'report.csv'), await readReportFile(phone, 'csv'));
+      const html = (await readReportFile(phone, 'pdf')).toString();
+      const pdfPath = path.join(phone.outputDirectory, 'report.pdf');
+      await phone.page.goto('about:blank');
+      await phone.page.setContent(html);
+      await phone.page.pdf({ path: pdfPath, preferCSSPageSize: true, printBackground: true });
     },
   },
 ];

@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './create-formatters';
 export * from './format-date';
 export * from './format-number';
 export * from './normalise-text';
