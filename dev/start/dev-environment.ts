@@ -48,7 +48,12 @@ export async function startDevEnvironment(): Promise<void> {
   const { result } = concurrently(
     [
       { name: 'server', command: 'npm run --silent dev --prefix server', env: serverEnvironment },
-      { name: 'portal', command: `vite --port ${PORTS.portal} --strictPort --logLevel warn`, cwd: 'portal' },
+      // The build is for the server's own /portal/; Vite's port has hot reloading.
+      {
+        name: 'portal',
+        command: `vite build --logLevel error && vite --port ${PORTS.portal} --strictPort --logLevel warn`,
+        cwd: 'portal',
+      },
       {
         name: 'metro',
         command: `expo start --dev-client --port ${PORTS.metro}`,
