@@ -24,7 +24,7 @@ export const privacy: HelpArticle = {
     {
       heading: 'Other parties',
       paragraphs: [
-        'Veilogg has no advertising or analytics. Addresses are looked up on our own server. Maps come from Mapbox, which sees your IP address and which map areas you view; its telemetry is switched off. Reports and sign-in codes pass through our e-mail provider.',
+        'Veilogg has no advertising or analytics. Addresses are looked up on our own server. Maps come from Mapbox, which sees your IP address and which map areas you view; its telemetry is switched off. In the web portal, Mapbox also counts each map load. Reports and sign-in codes pass through our e-mail provider.',
       ],
     },
     {

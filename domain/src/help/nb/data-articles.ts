@@ -26,7 +26,7 @@ export const privacy: HelpArticle = {
     {
       heading: 'Andre parter',
       paragraphs: [
-        'Veilogg har verken reklame eller analyseverktøy. Adresser slås opp på vår egen server. Kartene kommer fra Mapbox, som ser IP-adressen din og hvilke kartutsnitt du viser. Telemetrien deres er slått av. Rapporter og innloggingskoder går gjennom e-postleverandøren vår.',
+        'Veilogg har verken reklame eller analyseverktøy. Adresser slås opp på vår egen server. Kartene kommer fra Mapbox, som ser IP-adressen din og hvilke kartutsnitt du viser. Telemetrien deres er slått av. I nettportalen teller Mapbox også hver kartvisning. Rapporter og innloggingskoder går gjennom e-postleverandøren vår.',
       ],
     },
     {
