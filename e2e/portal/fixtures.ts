@@ -65,6 +65,11 @@ export function getFigure(page: Page, label: string) {
   return page.locator('dt', { hasText: label }).locator('+ dd');
 }
 
+export async function chooseTripAction(page: Page, name: string) {
+  await getButton(page, 'More').click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
 /** Signs and generates the report that the page previews, and waits for the report's page. */
 export async function generateReport(page: Page) {
   await getButton(page, /^Generate (report|correction)$/).click();

@@ -128,6 +128,18 @@ test('a failed load offers Retry', async ({ page, account }) => {
   await expect(getTripRows(page)).toHaveCount(1);
 });
 
+test("the table stays on screen when the panel's code cannot be downloaded", async ({ page, context, account }) => {
+  await seedTrips(account, [buildMayTrip(4)]);
+  await page.goto(MAY_LOGBOOK_PATH);
+  await expect(getTripRows(page)).toHaveCount(1);
+  await context.setOffline(true);
+
+  await getTripRows(page).getByRole('link').click();
+
+  await expect(page.getByRole('complementary', { name: 'This could not be loaded' })).toBeVisible();
+  await expect(getTripRows(page)).toHaveCount(1);
+});
+
 test('markup in an address is shown as text', async ({ page, account }) => {
   await seedTrips(account, [buildMayTrip(4, { endAddress: '<b>Lager</b> & {{count}}' })]);
 

@@ -1,10 +1,7 @@
-import { tagRecords } from '@veilogg/domain/records';
-import { createTestId } from '@veilogg/domain/test/builders';
-import { buildRouteTrack } from '@veilogg/domain/test/route-builder';
 import { buildPortal } from '../../portal/test/build-portal';
 import { startTestServer } from '../../server/test/test-server';
 import { expect, test as portalTest } from './fixtures';
-import { buildMayTrip, openTrip } from './seeds';
+import { buildMayTrip, openTrip, seedRecordedTrip } from './seeds';
 
 const MAPBOX_URL = /^https:\/\/[^/]+\.mapbox\.com\//;
 const STYLE_URL = 'https://api.mapbox.com/styles/v1/mapbox/light-v11?*';
@@ -27,20 +24,15 @@ const test = portalTest.extend({
   ],
 });
 
-const trip = buildMayTrip(4, { trackVersion: createTestId() });
+// One worker runs these tests, because Vite allows one build of the portal at a time.
+test.describe.configure({ mode: 'default' });
+
+const trip = buildMayTrip(4);
 
 test.beforeEach(async ({ context, account }) => {
   // No request leaves the browser.
   await context.route(MAPBOX_URL, (route) => route.abort());
-  const points = buildRouteTrack([
-    { northM: 0 },
-    { northM: 3000, eastM: 2000 },
-    { northM: 3000, eastM: 8000, isGap: true },
-  ]);
-  await account.seed({
-    upserts: tagRecords('trip', [trip]),
-    tracks: [{ tripId: trip.id, trackVersion: trip.trackVersion, points }],
-  });
+  await seedRecordedTrip(account, trip);
 });
 
 test('with a token, Mapbox renders the route without an error under the Content-Security-Policy', async ({

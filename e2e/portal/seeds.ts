@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { type Expense, type Suggestion, tagRecords, type Trip } from '@veilogg/domain/records';
-import { buildProfile, buildRecipient, buildTrip } from '@veilogg/domain/test/builders';
+import { buildProfile, buildRecipient, buildTrip, createTestId } from '@veilogg/domain/test/builders';
 import { buildClaim, buildReportSource } from '@veilogg/domain/test/report-builders';
+import { buildRouteTrack } from '@veilogg/domain/test/route-builder';
 import type { TestAccount } from '../../server/test/test-account';
 
 export const MAY_LOGBOOK_PATH = '/portal/logbook?month=2026-05';
@@ -27,6 +28,16 @@ export function seedTrips(
       ...tagRecords('expense', expenses),
       ...tagRecords('suggestion', suggestions),
     ],
+  });
+}
+
+/** Seeds `trip` with a straight track of 10 km in 201 points. */
+export function seedRecordedTrip(account: TestAccount, trip: Trip) {
+  const trackVersion = createTestId();
+  const points = buildRouteTrack([{ northM: 0 }, { northM: 10_000 }], { startedAt: trip.startedAt });
+  return account.seed({
+    upserts: tagRecords('trip', [{ ...trip, trackVersion }]),
+    tracks: [{ tripId: trip.id, trackVersion, points }],
   });
 }
 

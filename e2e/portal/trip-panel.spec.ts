@@ -1,29 +1,28 @@
 import type { Page } from '@playwright/test';
 import { tagRecords } from '@veilogg/domain/records';
-import { buildFavourite, createTestId } from '@veilogg/domain/test/builders';
-import { buildRouteTrack } from '@veilogg/domain/test/route-builder';
-import { expect, getButton, getDialog, getField, getFigure, getPanel, getTripRows, test } from './fixtures';
-import { buildMayDraft, buildMayTrip, MAY_LOGBOOK_PATH, openTrip, seedSentClaim, seedTrips } from './seeds';
+import { buildFavourite } from '@veilogg/domain/test/builders';
+import { chooseTripAction, expect, getButton, getDialog, getField, getPanel, getTripRows, test } from './fixtures';
+import {
+  buildMayDraft,
+  buildMayTrip,
+  MAY_LOGBOOK_PATH,
+  openTrip,
+  seedRecordedTrip,
+  seedSentClaim,
+  seedTrips,
+} from './seeds';
 
 async function saveAndWait(page: Page) {
   await getButton(page, 'Save').click();
   await expect(page.getByText(/^The trip on .* is saved$/)).toBeVisible();
 }
 
-async function chooseAction(page: Page, name: string) {
-  await getButton(page, 'More').click();
-  await page.getByRole('menuitem', { name }).click();
-}
-
 test.describe('a recorded draft of 10.0 km', () => {
-  const trip = buildMayDraft(4, { trackVersion: createTestId() });
+  const trip = buildMayDraft(4);
 
   test.beforeEach(async ({ page, account }) => {
-    const points = buildRouteTrack([{ northM: 0 }, { northM: 10_000 }]);
-    await account.seed({
-      upserts: [...tagRecords('trip', [trip]), ...tagRecords('favourite', [buildFavourite()])],
-      tracks: [{ tripId: trip.id, trackVersion: trip.trackVersion, points }],
-    });
+    await seedRecordedTrip(account, trip);
+    await account.seed({ upserts: tagRecords('favourite', [buildFavourite()]) });
     await page.goto(MAY_LOGBOOK_PATH);
     await getTripRows(page).getByRole('link').press('Enter');
     await expect(page.getByRole('img', { name: 'The route of the trip' })).toBeVisible();
@@ -105,40 +104,8 @@ test.describe('a recorded draft of 10.0 km', () => {
     await expect(getField(page, 'Purpose')).toHaveValue('Befaring');
   });
 
-  test('splits into two geocoded trips that conserve the distance', async ({ page }) => {
-    await chooseAction(page, 'Split the trip');
-
-    await getButton(page, 'Split here').click();
-
-    await expect(getTripRows(page)).toHaveCount(2);
-    await expect(getFigure(page, 'Work driving')).toHaveText('10.0 km');
-    await expect(page.getByText('Unknown place')).toHaveCount(0);
-  });
-
-  test('is restored by merging the parts of its split', async ({ page, account }) => {
-    await chooseAction(page, 'Split the trip');
-    await getButton(page, 'Split here').click();
-    await expect(getTripRows(page)).toHaveCount(2);
-    await getField(page, 'Select all trips').check();
-
-    await getButton(page, 'Merge').click();
-    await getButton(getDialog(page), 'Merge').click();
-
-    await expect(getTripRows(page)).toHaveCount(1);
-    expect((await account.api.get(`/trips/${trip.id}/track`)).body.points).toHaveLength(201);
-  });
-
-  test('is trimmed at the chosen point', async ({ page }) => {
-    await chooseAction(page, 'Trim the end');
-    await page.getByRole('slider', { name: 'Point on the route' }).press('End');
-
-    await getButton(page, 'End the trip here').click();
-
-    await expect(getFigure(page, 'Work driving')).toHaveText('9.9 km');
-  });
-
   test('gets a return trip with the ends swapped', async ({ page }) => {
-    await chooseAction(page, 'Add the return trip');
+    await chooseTripAction(page, 'Add the return trip');
     await expect(page.getByRole('heading', { name: 'New manual trip' })).toBeVisible();
 
     await saveAndWait(page);

@@ -1,9 +1,10 @@
 import { Button, Center } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoTrailSignOutline, IoWarningOutline } from 'react-icons/io5';
+import { IoTrailSignOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { Card } from '../components/ui/Card';
+import { CrashMessage } from '../components/ui/CrashMessage';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Page } from '../components/ui/Page';
 
@@ -22,14 +23,10 @@ export function NotFoundPage(): ReactElement {
   );
 }
 
-/** Shown for a rendering error, and for a page whose code could not be downloaded. */
 export function CrashPage(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Center component="main" h="100dvh">
-      <EmptyState icon={IoWarningOutline} tone="error" title={t('crash.title')} description={t('crash.message')}>
-        <Button onClick={() => window.location.reload()}>{t('crash.action')}</Button>
-      </EmptyState>
+      <CrashMessage />
     </Center>
   );
 }

@@ -1,7 +1,7 @@
 import { resolveRate } from '@veilogg/domain/allowance';
 import { formatDate } from '@veilogg/domain/format';
 import type { AgreedRate } from '@veilogg/domain/records';
-import { createAgreedRate, sortRatesLatestFirst } from '@veilogg/domain/settings';
+import { createAgreedRate, sortRatesLatestFirst, splitRateByTax } from '@veilogg/domain/settings';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCashOutline } from 'react-icons/io5';
@@ -23,13 +23,21 @@ export function RatesSection(): ReactElement {
   const { rateTables } = useAccount();
   const [openRate, setOpenRate] = useState<AgreedRate | null>(null);
   const currentRate = resolveRate(rateTables, getToday());
+  const { taxFreeNok, taxableNok } = splitRateByTax(currentRate.perKmNok, currentRate.taxFreePerKmNok);
   const addButton = (
     <AddButton onClick={() => setOpenRate(createAgreedRate(createId(), getToday(), rateTables))}>{t('add')}</AddButton>
   );
 
   return (
     <>
-      <SummaryCard mainFigure={{ label: t('current'), value: formatNok(currentRate.perKmNok) }} figures={[]} />
+      <SummaryCard
+        mainFigure={{ label: t('current'), value: formatNok(currentRate.perKmNok) }}
+        figures={[
+          { label: t('taxFree'), value: formatNok(taxFreeNok) },
+          { label: t('taxable'), value: formatNok(taxableNok) },
+          { label: t('perPassenger'), value: formatNok(currentRate.passengerPerKmNok) },
+        ]}
+      />
       <SectionCard title={t('agreedRates')} description={t('agreedRatesHint')} action={addButton}>
         <List>
           {sortRatesLatestFirst(rateTables.agreedRates).map((rate) => (

@@ -41,6 +41,9 @@ export const en = {
   rates: {
     title: 'Rates',
     current: 'Your rate per km today',
+    taxFree: 'Tax-free',
+    taxable: 'Taxable',
+    perPassenger: 'Per passenger',
     agreedRates: 'Agreed rates',
     agreedRatesHint: 'If your employer pays another rate, it replaces the rate table from the date you choose.',
     add: 'Add agreed rate',

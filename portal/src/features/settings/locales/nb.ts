@@ -43,6 +43,9 @@ export const nb: typeof en = {
   rates: {
     title: 'Satser',
     current: 'Din sats per km i dag',
+    taxFree: 'Skattefritt',
+    taxable: 'Skattepliktig',
+    perPassenger: 'Per passasjer',
     agreedRates: 'Avtalte satser',
     agreedRatesHint: 'Betaler arbeidsgiveren en annen sats, erstatter den satstabellen fra datoen du velger.',
     add: 'Legg til avtalt sats',

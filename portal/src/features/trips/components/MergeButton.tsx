@@ -38,7 +38,7 @@ export function MergeButton({ first, second, onMerged }: MergeButtonProps): Reac
       () => prepareMerge(first, second, rateTables),
       () => {
         showSuccessToast(t('merge.done'));
-        if (openTripId === second.trip.id) closePanel();
+        if (openTripId === first.trip.id || openTripId === second.trip.id) closePanel();
         onMerged();
       },
     );

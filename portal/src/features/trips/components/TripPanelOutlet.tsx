@@ -1,4 +1,8 @@
 import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { CrashMessage } from '../../../components/ui/CrashMessage';
+import { SidePanel } from '../../../components/ui/SidePanel';
 import { type Logbook, selectAggregate } from '../../logbook/services/logbook.service';
 import { useTripPanel } from '../hooks/use-trip-panel';
 
@@ -15,6 +19,20 @@ function OpenTripPanel({ logbook }: { logbook: Logbook }): ReactElement | null {
 
 /** Shows the trip that the URL names, from the records that the page has loaded. */
 export function TripPanelOutlet({ logbook }: { logbook: Logbook }): ReactElement {
-  const { openTripId } = useTripPanel();
-  return <Suspense>{openTripId !== null && <OpenTripPanel key={openTripId} logbook={logbook} />}</Suspense>;
+  const { t } = useTranslation();
+  const { openTripId, closePanel } = useTripPanel();
+  const errorPanel = (
+    <SidePanel title={t('loadFailed')} onClose={closePanel}>
+      <CrashMessage />
+    </SidePanel>
+  );
+  return (
+    <Suspense>
+      {openTripId !== null && (
+        <ErrorBoundary key={openTripId} fallback={errorPanel}>
+          <OpenTripPanel logbook={logbook} />
+        </ErrorBoundary>
+      )}
+    </Suspense>
+  );
 }

@@ -33,6 +33,7 @@ export async function prepareMerge(
 ): Promise<ChangeSet> {
   const [firstPoints, secondPoints] = await Promise.all([fetchTrack(first.trip), fetchTrack(second.trip)]);
   return mergeTrips({
+    tripId: createId(),
     first: { ...first, points: firstPoints },
     second: { ...second, points: secondPoints },
     rateTables,
