@@ -26,8 +26,9 @@ describe.each(await startBackends())('$name server', (backend) => {
   });
 
   describe('tracks', () => {
-    async function setTrackVersion(trackVersion: string, updatedAt: string) {
-      await driver.push({ upserts: tagRecords('trip', [{ ...TRIP, trackVersion, updatedAt }]) });
+    async function setRoute(trackVersion: string, distanceKm: number, updatedAt: string) {
+      const trip = { ...TRIP, trackVersion, gpsDistanceKm: distanceKm, distanceKm, updatedAt };
+      await driver.push({ upserts: tagRecords('trip', [trip]) });
     }
 
     it('returns a track that was uploaded twice', async () => {
@@ -38,16 +39,16 @@ describe.each(await startBackends())('$name server', (backend) => {
 
     it('answers 404 until the current version is uploaded', async () => {
       await driver.api.put(TRACK_PATH, TRACK);
-      await setTrackVersion(createTestId(), '2026-05-05T10:00:00.000Z');
+      await setRoute(createTestId(), 8, '2026-05-05T10:00:00.000Z');
       expect(await driver.api.get(TRACK_PATH)).toMatchObject(buildProblem(404, 'not_found'));
     });
 
     it('keeps a trimmed track when a later edit names the version before the trim', async () => {
       const trimmedTrack = { trackVersion: createTestId(), points: [] };
       await driver.api.put(TRACK_PATH, TRACK);
-      await setTrackVersion(trimmedTrack.trackVersion, '2026-05-05T10:00:00.000Z');
+      await setRoute(trimmedTrack.trackVersion, 8, '2026-05-05T10:00:00.000Z');
       await driver.api.put(TRACK_PATH, trimmedTrack);
-      await setTrackVersion(TRACK.trackVersion, '2026-05-06T10:00:00.000Z');
+      await setRoute(TRACK.trackVersion, 10, '2026-05-06T10:00:00.000Z');
       expect((await driver.api.get(TRACK_PATH)).data).toEqual(trimmedTrack);
     });
 

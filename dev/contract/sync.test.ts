@@ -199,9 +199,14 @@ describe.each(await startBackends())('$name server', (backend) => {
       });
     });
 
-    it('starts again for a cursor beyond the latest change', async () => {
-      await pushTrips(buildTrip());
-      expect((await driver.pull('999')).changes).toHaveLength(1);
+    it.each([
+      ['is beyond the latest change', (cursor: string) => `${cursor}9`],
+      ['has another epoch', () => `${createTestId()}_0`],
+    ])('answers 410 to a cursor that %s', async (_name, alterCursor) => {
+      const since = alterCursor((await driver.pull()).cursor);
+      expect(await driver.api.get('/sync/pull', { params: { since } })).toMatchObject(
+        buildProblem(410, 'cursor_expired'),
+      );
     });
   });
 });

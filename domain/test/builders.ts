@@ -48,6 +48,7 @@ export function buildTrip(overrides: Partial<Trip> = {}): Trip {
     amountNok: 44.8,
     reportId: null,
     splitFromTripId: null,
+    mergedTripIds: [],
     trackVersion: null,
     ...overrides,
   };

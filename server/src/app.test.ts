@@ -57,6 +57,14 @@ describe('bad requests', () => {
     expect((await account.api.get(url)).body).toMatchObject({ status: 400, detail });
   });
 
+  it('names only the first invalid point of a track', async () => {
+    const points = [[59.9, 10.7, 1000, 5, false], [91, 10.7, 2000, 5, false], 'x'];
+    const { body } = await account.api
+      .put(`/trips/${createTestId()}/track`)
+      .send({ trackVersion: createTestId(), points });
+    expect(body.detail).toBe('body.points.1: Expected a valid [lat, lng, timestampMs, accuracyM, isAfterGap]');
+  });
+
   it('refuses a receipt name that holds a path', async () => {
     const { body } = await account.api.put(`/expenses/${createTestId()}/receipt`).query({ receiptUri: '../a.jpg' });
     expect(body).toMatchObject({ status: 400, detail: 'query.receiptUri: Expected a file name such as UUID.jpg' });

@@ -23,6 +23,7 @@ const configSchema = databaseConfigSchema.extend({
     .transform((list) => list.split(',').map((origin) => origin.trim()))
     .default([]),
   CHROMIUM_PATH: z.string().optional(),
+  CHROMIUM_SANDBOX: z.stringbool('true or false').optional(),
   PORTAL_DIRECTORY: z.string().default(fileURLToPath(new URL('../../portal/dist', import.meta.url))),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent'], 'info, warn, error or silent').default('info'),
 });

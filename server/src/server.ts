@@ -37,7 +37,7 @@ function createContext(config: Config, logger: Logger): AppContext {
     logger,
     database: openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE),
     mailer: createMailer(config),
-    pdfPrinter: createPdfPrinter(() => launchChromium(chromiumPath)),
+    pdfPrinter: createPdfPrinter(() => launchChromium(chromiumPath, config.CHROMIUM_SANDBOX)),
   };
 }
 

@@ -44,7 +44,15 @@ export async function createTestAccount(
 ): Promise<TestAccount> {
   const now = toInstant(Date.now());
   const passwordHash = password === undefined ? null : await hashPassword(password);
-  const user: User = { id: randomUUID(), email, passwordHash, emailVerifiedAt: now, createdAt: now, changeCounter: 0 };
+  const user: User = {
+    id: randomUUID(),
+    email,
+    passwordHash,
+    emailVerifiedAt: now,
+    createdAt: now,
+    changeCounter: 0,
+    syncEpoch: randomUUID(),
+  };
   await database.insert(users).values(user);
   const { token } = await createSession(database, config, user);
   const api = supertest.agent(serverUrl).auth(token, { type: 'bearer' });

@@ -32,6 +32,7 @@ export function createTestEnvironment(databaseUrl: string, smtpUrl: string): Env
     // Every test client has the same address.
     AUTH_REQUESTS_PER_ADDRESS: '100000',
     CHROMIUM_PATH: process.env.CHROMIUM_PATH,
+    CHROMIUM_SANDBOX: process.env.CHROMIUM_SANDBOX,
   };
 }
 

@@ -10,11 +10,11 @@ import {
   type PullPage,
   type PushResult,
   type RecordVersion,
-  type ReplacedTrack,
   selectRecords,
   SYNC_LIMITS,
 } from '@veilogg/domain/sync';
 import { createTestId } from '@veilogg/domain/test/builders';
+import { FakeProblem } from './fake-route';
 
 type Environment = { getNow(): Instant; rates: Rate[] };
 
@@ -31,7 +31,7 @@ export class FakeAccount {
 
   private readonly changes = new Map<string, { version: RecordVersion; changeNumber: number }>();
   private readonly storedMutationIds = new Set<string>();
-  private readonly replacedTracks: ReplacedTrack[] = [];
+  private readonly syncEpoch = createTestId();
   private changeCounter = 0;
 
   constructor(
@@ -58,17 +58,10 @@ export class FakeAccount {
   }
 
   pushMutations(mutations: Mutation[]): PushResult[] {
-    const { id: userId, storedMutationIds, replacedTracks, environment } = this;
-    const account = {
-      userId,
-      versions: this.listVersions(),
-      rates: environment.rates,
-      storedMutationIds,
-      replacedTracks,
-    };
+    const { id: userId, storedMutationIds, environment } = this;
+    const account = { userId, versions: this.listVersions(), rates: environment.rates, storedMutationIds };
     const outcome = applyMutations(mutations, account, environment.getNow());
     this.writeVersions(outcome.changes);
-    replacedTracks.push(...outcome.replacedTracks);
     for (const { status, mutationId } of outcome.results) {
       if (status === 'stored') storedMutationIds.add(mutationId);
     }
@@ -83,13 +76,15 @@ export class FakeAccount {
     return this.pushMutations(createMutations(changeSet, createTestId));
   }
 
-  pullChanges(cursor: number): Pick<PullPage, 'changes' | 'cursor' | 'remainingCount'> {
-    const since = cursor > this.changeCounter ? 0 : cursor;
+  pullChanges(cursor = `${this.syncEpoch}_0`): Pick<PullPage, 'changes' | 'cursor' | 'remainingCount'> {
+    const [epoch, sinceText] = cursor.split('_');
+    const since = Number(sinceText);
+    if (epoch !== this.syncEpoch || since > this.changeCounter) throw new FakeProblem(410, 'cursor_expired');
     const pending = [...this.changes.values()].filter(({ changeNumber }) => changeNumber > since);
     const page = pending.sort((a, b) => a.changeNumber - b.changeNumber).slice(0, SYNC_LIMITS.pullPageSize);
     return {
       changes: page.map(({ version }) => version),
-      cursor: String(page.at(-1)?.changeNumber ?? since),
+      cursor: `${epoch}_${page.at(-1)?.changeNumber ?? since}`,
       remainingCount: pending.length - page.length,
     };
   }

@@ -15,7 +15,7 @@ export const syncRoutes: FakeRoutes = {
   },
 
   'GET /sync/pull'({ state, query, requireAccount }) {
-    const page = requireAccount().pullChanges(Number(query.since ?? 0));
+    const page = requireAccount().pullChanges(query.since as string | undefined);
     return createJsonResponse({ ...page, rates: state.rates, serverTime: state.getNow() });
   },
 

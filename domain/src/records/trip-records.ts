@@ -58,10 +58,17 @@ export interface Trip extends SyncedRecord {
   amountNok: number;
   /** The report that claimed this trip. It survives edits, so that no trip is claimed twice. */
   reportId: string | null;
-  /** The trip that this one was split from. The server copies `reportId` from it. */
+  /** The trip that this one was split from. */
   splitFromTripId: string | null;
+  /** The two trips that a merge replaced with this one, followed by those that they had replaced. */
+  mergedTripIds: string[];
   /** A new UUID for each change of the track; null for a trip without a track. */
   trackVersion: string | null;
+}
+
+/** Returns the trip that a new split part or merged trip inherits its claim and its rates from. */
+export function getOriginTripId(trip: Trip): string | null {
+  return trip.splitFromTripId ?? trip.mergedTripIds[0] ?? null;
 }
 
 export interface TrackPoint extends Position {

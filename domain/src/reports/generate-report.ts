@@ -1,8 +1,8 @@
 import { type Instant, type Language, type Recipient, type Report, type ReportHeader, UNSAVED } from '../records';
-import { canGenerateReport, listDeliveredCorrections, type ReportPreview } from './report-preview';
+import { canGenerateReport, type ReportPreview } from './report-preview';
 import { createGeneratedReport } from './report-record';
 import type { ReportSource } from './report-source';
-import { getReportState } from './report-state';
+import { getReportState, listDeliveredCorrections } from './report-state';
 
 interface GenerateOptions {
   id: string;

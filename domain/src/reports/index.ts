@@ -15,6 +15,7 @@ export * from './payroll-summary';
 export * from './record-delivery';
 export { isReceiptRequired, type ReportIssue } from './report-issues';
 export * from './report-messages';
+export { getSurroundingPeriod } from './report-overlaps';
 export {
   canGenerateReport,
   type ClaimOptions,

@@ -2,9 +2,9 @@ import { priceTrip } from '../allowance';
 import { type Instant, type Report, type TaggedRecord, tagRecords, type Trip } from '../records';
 import { computeLineChanges } from './line-changes';
 import { buildReportLines } from './report-lines';
-import { listClaimedWorkTrips, listDeliveredCorrections } from './report-preview';
+import { listClaimedWorkTrips } from './report-preview';
 import type { ReportSource } from './report-source';
-import { findCoveredTrips } from './report-state';
+import { findCoveredTrips, listDeliveredCorrections } from './report-state';
 import { listTripIds } from './report-totals';
 
 /** The records whose server-owned fields a delivery changes. */

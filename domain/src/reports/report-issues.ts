@@ -1,11 +1,17 @@
 import { toOsloDate } from '../format';
 import type { CalendarDate, Expense, ExpenseKind, Trip } from '../records';
-import { findOverlappingTrips } from '../trips';
 import { sortTripsByStart } from './report-lines';
+import { isRecorded, listClaimedIntervals, selectOverlappingTrips } from './report-overlaps';
 import { groupByTripId, type ReportSource } from './report-source';
 
 type TripIssueCode =
-  'unknown_place' | 'unnamed_passenger' | 'missing_purpose' | 'open_suggestions' | 'overlapping_trip';
+  | 'unknown_place'
+  | 'unnamed_passenger'
+  | 'missing_purpose'
+  | 'open_suggestions'
+  | 'overlapping_trip'
+  | 'duplicate_drive'
+  | 'drive_already_claimed';
 
 /** `code` tells which screen has the fix. */
 export type ReportIssue =
@@ -35,17 +41,6 @@ function hasUnknownPlace(trip: Trip): boolean {
 
 function hasUnnamedPassenger(trip: Trip): boolean {
   return trip.passengerNames.filter((name) => !isBlank(name)).length < trip.passengerCount;
-}
-
-/** Returns the trips that start before an earlier one has ended: often one drive that was entered twice. */
-function listOverlappingTrips(trips: Trip[]): Trip[] {
-  const overlappingTrips: Trip[] = [];
-  let latestEndingTrip: Trip | undefined;
-  for (const trip of sortTripsByStart(trips)) {
-    if (latestEndingTrip) overlappingTrips.push(...findOverlappingTrips(latestEndingTrip, [trip]));
-    if (!latestEndingTrip || trip.endedAt > latestEndingTrip.endedAt) latestEndingTrip = trip;
-  }
-  return overlappingTrips;
 }
 
 function createTripIssues(code: TripIssueCode, trips: Trip[]): ReportIssue[] {
@@ -79,6 +74,28 @@ export function listBlockers(trips: Trip[], recipientId: string | null, source: 
   ];
 }
 
+/** Lists the recorded members of `trips` that would be paid twice. `claimId` is null unless they are a correction's. */
+export function listDuplicateBlockers(trips: Trip[], claimId: string | null, source: ReportSource): ReportIssue[] {
+  const recordedTrips = trips.filter(isRecorded);
+  const sentTrips = source.trips.filter(({ type, reportId }) => type === 'work' && claimId && reportId === claimId);
+  const claimTrips = [...trips, ...sentTrips].filter(isRecorded);
+  const claimedIntervals = listClaimedIntervals(source, claimId);
+  return [
+    ...createTripIssues('duplicate_drive', selectOverlappingTrips(recordedTrips, claimTrips)),
+    ...createTripIssues('drive_already_claimed', selectOverlappingTrips(recordedTrips, claimedIntervals)),
+  ];
+}
+
+/** Selects the overlaps that do not block a report: those with a manual or a private trip. */
+function selectDoubtfulTrips(trips: Trip[], source: ReportSource): Trip[] {
+  const manualOrPrivateTrips = source.trips.filter((trip) => !isRecorded(trip) || trip.type === 'private');
+  const manualTrips = trips.filter((trip) => !isRecorded(trip));
+  return [
+    ...selectOverlappingTrips(trips.filter(isRecorded), manualOrPrivateTrips),
+    ...selectOverlappingTrips(manualTrips, source.trips),
+  ];
+}
+
 export function listTripWarnings(trips: Trip[], source: ReportSource): ReportIssue[] {
   const openSuggestionsByTripId = groupByTripId(source.suggestions.filter(({ status }) => status === 'open'));
   const tripsWithOpenSuggestions = trips.filter((trip) => openSuggestionsByTripId.has(trip.id));
@@ -86,7 +103,7 @@ export function listTripWarnings(trips: Trip[], source: ReportSource): ReportIss
     (expense) => expense.receiptUri === null && isReceiptRequired(expense),
   );
   return [
-    ...createTripIssues('overlapping_trip', listOverlappingTrips(trips)),
+    ...createTripIssues('overlapping_trip', selectDoubtfulTrips(trips, source)),
     ...createExpenseIssues('missing_receipt', undocumentedExpenses),
     ...createTripIssues('open_suggestions', tripsWithOpenSuggestions),
   ];

@@ -1,10 +1,16 @@
 import { getPeriodBounds } from '../format';
 import type { Period, PrivateReportLine, Report, ReportLine, Trip } from '../records';
 import { computeLineChanges } from './line-changes';
-import { listBlockers, listOmissionWarnings, listTripWarnings, type ReportIssue } from './report-issues';
+import {
+  listBlockers,
+  listDuplicateBlockers,
+  listOmissionWarnings,
+  listTripWarnings,
+  type ReportIssue,
+} from './report-issues';
 import { buildPrivateLines, buildReportLines } from './report-lines';
 import type { ReportSource } from './report-source';
-import { findClaimedTripIds, getReportPeriod, isReportPending } from './report-state';
+import { findClaimedTripIds, getReportPeriod, listDeliveredCorrections } from './report-state';
 import { computeReportTotals, type LineChanges, listTripIds, type ReportTotals } from './report-totals';
 
 export interface ClaimOptions {
@@ -60,7 +66,10 @@ export function previewClaim(source: ReportSource, options: ClaimOptions): Claim
       ? buildPrivateLines(periodTrips.filter((trip) => trip.type === 'private'))
       : [],
     totals: computeReportTotals(changes),
-    blockers: listBlockers(includedTrips, recipientId, source),
+    blockers: [
+      ...listBlockers(includedTrips, recipientId, source),
+      ...listDuplicateBlockers(includedTrips, null, source),
+    ],
     warnings: [...listOmissionWarnings(drafts, source), ...listTripWarnings(includedTrips, source)],
     claimableLines,
     claimedTripCount: workTrips.length - unclaimedTrips.length,
@@ -70,13 +79,6 @@ export function previewClaim(source: ReportSource, options: ClaimOptions): Claim
 /** A trip that was made private keeps its `reportId`, but is no longer claimed for. */
 export function listClaimedWorkTrips(claim: Report, trips: Trip[]): Trip[] {
   return trips.filter((trip) => trip.reportId === claim.id && trip.type === 'work');
-}
-
-/** Lists the corrections of `claim` that the recipient has or may have. */
-export function listDeliveredCorrections(claim: Report, { reports, queuedReportIds }: ReportSource): Report[] {
-  return reports
-    .filter((report) => report.kind === 'correction' && report.originalReportId === claim.id)
-    .filter((report) => report.status === 'sent' || isReportPending(report, queuedReportIds));
 }
 
 /** Compares the trips of the sent `claim` with what the claim and its corrections have stated. */
@@ -93,7 +95,10 @@ export function previewCorrection(source: ReportSource, claim: Report, recipient
     correctedClaim: claim,
     privateLines: [],
     totals: computeReportTotals(changes),
-    blockers: listBlockers(changedTrips, recipientId, source),
+    blockers: [
+      ...listBlockers(changedTrips, recipientId, source),
+      ...listDuplicateBlockers(changedTrips, claim.id, source),
+    ],
     warnings: listTripWarnings(changedTrips, source),
   };
 }

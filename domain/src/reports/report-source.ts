@@ -27,11 +27,14 @@ export interface ReportSource {
   recipients: Recipient[];
   favourites: Favourite[];
   rateTables: RateTables;
-  /** The period's trips. For a stored report, also those that it lists and those that its claim holds. */
+  /** Those of `getSurroundingPeriod`. For a stored report, also those that it lists and those that its claim holds. */
   trips: Trip[];
   expenses: Expense[];
   suggestions: Suggestion[];
-  /** The pending reports. For a stored report, also the report itself, its original and the original's corrections. */
+  /**
+   * The pending reports, and the changed claims and the corrections of the surrounding period. For a stored report, also
+   * the report itself, its original and the original's corrections.
+   */
   reports: Report[];
   /** The reports that this device has shared, and the server has not yet recorded as sent. */
   queuedReportIds: string[];

@@ -1,4 +1,4 @@
-import type { Period, Report, ReportHeader, Trip } from '../records';
+import { getOriginTripId, type Period, type Report, type ReportHeader, type Trip } from '../records';
 import type { ReportSource } from './report-source';
 
 export type ReportState = 'generated' | 'discarded' | 'queued' | 'uncertain' | 'sent' | 'changed';
@@ -15,18 +15,25 @@ export function isReportPending(report: ReportHeader, queuedReportIds: string[])
   return ['queued', 'uncertain'].includes(getReportState(report, queuedReportIds));
 }
 
+/** Lists the corrections of `claim` that the recipient has or may have. */
+export function listDeliveredCorrections(claim: Report, { reports, queuedReportIds }: ReportSource): Report[] {
+  return reports
+    .filter((report) => report.kind === 'correction' && report.originalReportId === claim.id)
+    .filter((report) => report.status === 'sent' || isReportPending(report, queuedReportIds));
+}
+
 export function getReportPeriod(report: ReportHeader): Period {
   return { from: report.periodFrom, to: report.periodTo };
 }
 
-/** Returns the trips that `claim` lists, and the parts that were split from them after Generate. */
+/** Returns the trips that `claim` lists, and those that were split or merged from them after Generate. */
 export function findCoveredTrips(claim: Report, trips: Trip[]): Trip[] {
   const listedTripIds = new Set(claim.tripIds);
   return trips.filter(
-    ({ id, splitFromTripId, startedAt }) =>
-      listedTripIds.has(id) ||
-      (splitFromTripId !== null &&
-        claim.snapshot.lines.some((line) => line.startedAt < startedAt && startedAt < line.endedAt)),
+    (trip) =>
+      listedTripIds.has(trip.id) ||
+      (getOriginTripId(trip) !== null &&
+        claim.snapshot.lines.some((line) => line.startedAt <= trip.startedAt && trip.startedAt < line.endedAt)),
   );
 }
 

@@ -18,11 +18,11 @@ function repeatPreview(report: Report, source: ReportSource): ReportPreview | nu
   }
   const listedTripIds = new Set(report.tripIds);
   const privateTripIds = new Set(report.snapshot.privateLines.map((line) => line.tripId));
-  const trips = source.trips.filter(({ id }) => listedTripIds.has(id) || privateTripIds.has(id));
-  const period = getReportPeriod(report);
+  const trips = source.trips.filter(({ id, type }) => type === 'work' || privateTripIds.has(id));
+  const excludedTripIds = trips.map((trip) => trip.id).filter((id) => !listedTripIds.has(id));
   return previewClaim(
     { ...source, trips },
-    { period, recipientId: report.recipientId, includePrivate: true, excludedTripIds: [] },
+    { period: getReportPeriod(report), recipientId: report.recipientId, includePrivate: true, excludedTripIds },
   );
 }
 

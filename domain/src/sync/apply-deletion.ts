@@ -1,4 +1,4 @@
-import type { RecordKey } from '../records';
+import type { RecordKey, TaggedRecord } from '../records';
 import { flagClaimAsChanged } from './claimed-trips';
 import type { MutationOutcome, PushContext } from './push-context';
 
@@ -15,10 +15,14 @@ export function applyDeletion({ kind, id }: RecordKey, { records, now }: PushCon
   return { status: 'stored' };
 }
 
-/** Deletes the expenses and suggestions of deleted trips. */
-export function deleteOrphans({ records, now }: PushContext): void {
+/** Moves the expenses and suggestions of each deleted trip to the trip that it was merged into, or else deletes them. */
+export function resolveOrphans({ records, now }: PushContext): void {
   for (const kind of ['expense', 'suggestion'] as const) {
     const orphans = records.listRecords(kind).filter(({ tripId }) => records.isDeleted({ kind: 'trip', id: tripId }));
-    for (const { id } of orphans) records.writeVersion({ kind, id, updatedAt: now, deleted: true });
+    for (const orphan of orphans) {
+      const tripId = records.findMergedTrip(orphan.tripId)?.id;
+      if (tripId) records.writeVersion({ kind, record: { ...orphan, tripId } } as TaggedRecord);
+      else records.writeVersion({ kind, id: orphan.id, updatedAt: now, deleted: true });
+    }
   }
 }

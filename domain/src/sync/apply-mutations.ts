@@ -1,6 +1,6 @@
 import type { Instant, Rate, RecordKey } from '../records';
 import { checkEach, checkText, LIMITS } from '../validation';
-import { applyDeletion, deleteOrphans } from './apply-deletion';
+import { applyDeletion, resolveOrphans } from './apply-deletion';
 import { applyUpsert } from './apply-upsert';
 import { sortMutations } from './mutations';
 import type { FillAddressesMutation, Mutation, PushResult, RecordVersion } from './protocol';
@@ -8,7 +8,6 @@ import type { MutationOutcome, PushContext } from './push-context';
 import { getRecordKey, selectRecords } from './record-version';
 import { listRepricedTrips } from './reprice-trips';
 import { fillTripAddresses } from './trip-addresses';
-import type { ReplacedTrack } from './trip-routes';
 import { WorkingSet } from './working-set';
 
 export interface AccountState {
@@ -18,8 +17,6 @@ export interface AccountState {
   rates: Rate[];
   /** The ids of the mutations that earlier pushes stored. */
   storedMutationIds: ReadonlySet<string>;
-  /** What earlier pushes returned for the pushed trips. A client that applies its own edit has none. */
-  replacedTracks?: ReplacedTrack[];
 }
 
 export interface PushOutcome {
@@ -27,8 +24,6 @@ export interface PushOutcome {
   results: PushResult[];
   /** The versions to write. */
   changes: RecordVersion[];
-  /** The track versions that this push replaced. No trip will name them again. */
-  replacedTracks: ReplacedTrack[];
 }
 
 function applyAddresses({ id, addresses }: FillAddressesMutation, { records }: PushContext): MutationOutcome {
@@ -62,7 +57,7 @@ function applyMutation(mutation: Mutation, context: PushContext): MutationOutcom
 
 function createPushContext(
   mutations: Mutation[],
-  { userId, versions, rates, replacedTracks = [] }: AccountState,
+  { userId, versions, rates }: AccountState,
   now: Instant,
 ): PushContext {
   const upserts = mutations.filter((mutation) => mutation.operation === 'upsert');
@@ -72,7 +67,6 @@ function createPushContext(
     records: new WorkingSet(versions),
     rateTables: { rates, agreedRates: selectRecords(versions, 'agreedRate') },
     pushedTrips: new Map(selectRecords(upserts, 'trip').map((trip) => [trip.id, trip])),
-    replacedTracks: [...replacedTracks],
   };
 }
 
@@ -102,12 +96,11 @@ export function applyMutations(mutations: Mutation[], account: AccountState, now
     outcomes.push([mutation, isRetry ? { status: 'stored' } : applyMutation(mutation, context)]);
     if (mutation.kind === 'agreedRate') rateTables.agreedRates = records.listRecords('agreedRate');
   }
-  deleteOrphans(context);
+  resolveOrphans(context);
   if (mutations.some((mutation) => mutation.kind === 'agreedRate')) repriceTrips(context);
 
   return {
     results: outcomes.map(([mutation, outcome]) => createResult(mutation, outcome, records)),
     changes: records.listChanges(),
-    replacedTracks: context.replacedTracks.slice(account.replacedTracks?.length ?? 0),
   };
 }

@@ -1,4 +1,4 @@
-import type { Instant, TaggedRecord } from '../records';
+import type { TaggedRecord } from '../records';
 import { validateRecord } from '../validation';
 import { flagClaimAsChanged, hasExpenseChanged, hasTripChanged } from './claimed-trips';
 import type { MutationOutcome, PushContext } from './push-context';
@@ -6,7 +6,6 @@ import { getRecordKey } from './record-version';
 import { listReferences } from './references';
 import { resolveEdit } from './resolve-edit';
 import { capStamp, isSuperseded } from './stamps';
-import type { ReplacedTrack } from './trip-routes';
 import type { WorkingSet } from './working-set';
 
 function findRejection(edit: TaggedRecord, { records, userId }: PushContext): MutationOutcome | undefined {
@@ -36,16 +35,8 @@ function listAffectedTripIds({ kind, record }: TaggedRecord, records: WorkingSet
   return [];
 }
 
-function findReplacedTrack(
-  { kind, record }: TaggedRecord,
-  replacedAt: Instant,
-  records: WorkingSet,
-): ReplacedTrack | undefined {
-  if (kind !== 'trip') return undefined;
-  const trackVersion = records.findRecord(kind, record.id)?.trackVersion;
-  return trackVersion && trackVersion !== record.trackVersion
-    ? { tripId: record.id, trackVersion, replacedAt }
-    : undefined;
+function hasNewTrack({ kind, record }: TaggedRecord, records: WorkingSet): boolean {
+  return kind === 'trip' && record.trackVersion !== records.findRecord(kind, record.id)?.trackVersion;
 }
 
 export function applyUpsert(upsert: TaggedRecord, context: PushContext): MutationOutcome {
@@ -55,10 +46,8 @@ export function applyUpsert(upsert: TaggedRecord, context: PushContext): Mutatio
 
   const edit = resolveEdit(upsert, context);
   const stored = records.findRecord(edit.kind, edit.record.id);
-  const replacedTrack = findReplacedTrack(edit, capStamp(upsert.record.updatedAt, now), records);
-  if (replacedTrack) context.replacedTracks.push(replacedTrack);
   // A new route is stored even if the edit's other fields have lost.
-  if (stored && !replacedTrack && isSuperseded(edit.record, stored)) return { status: 'superseded' };
+  if (stored && !hasNewTrack(edit, records) && isSuperseded(edit.record, stored)) return { status: 'superseded' };
   if (belongsToDeletedTrip(edit, records)) {
     records.writeVersion({ ...getRecordKey(edit), updatedAt: now, deleted: true });
     return { status: 'superseded' };

@@ -96,6 +96,13 @@ describe('a new part of a split', () => {
   });
 });
 
+describe('a merged trip', () => {
+  it("inherits the first trip's claim and rate", () => {
+    const mergedTrip = buildTrip({ distanceKm: 12, mergedTripIds: [reportedTrip.id, createTestId()] });
+    expect(pushTrips(mergedTrip).trips).toMatchObject([{ reportId: sentReport.id, amountNok: 60 }]);
+  });
+});
+
 describe('the children of a reported trip', () => {
   it('returns the trip to complete, with its stamp, when an expense changes', () => {
     const { trips } = pushChanges(versions, {

@@ -9,4 +9,3 @@ export * from './reprice-trips';
 export * from './stamps';
 export * from './track-tuples';
 export * from './trip-addresses';
-export type { ReplacedTrack } from './trip-routes';

@@ -1,7 +1,6 @@
 import type { RateTables } from '../allowance';
 import type { Instant, Trip } from '../records';
 import type { AcknowledgedResult, RejectedResult } from './protocol';
-import type { ReplacedTrack } from './trip-routes';
 import type { WorkingSet } from './working-set';
 
 export interface PushContext {
@@ -11,8 +10,6 @@ export interface PushContext {
   rateTables: RateTables;
   /** The trips that this push upserts, by id. */
   pushedTrips: Map<string, Trip>;
-  /** Those of earlier pushes, followed by those of this one. */
-  replacedTracks: ReplacedTrack[];
 }
 
 /** A push result without the fields that are known only after the whole push. */

@@ -1,27 +1,29 @@
 import { priceTrip } from '../allowance';
-import type { Expense, Suggestion, TaggedRecord, Trip } from '../records';
+import { type Expense, getOriginTripId, type Suggestion, type TaggedRecord, type Trip } from '../records';
 import { resolvePushedReport } from '../reports';
 import { hasTripChanged } from './claimed-trips';
 import type { PushContext } from './push-context';
 import { fillTripAddresses, listTripAddresses } from './trip-addresses';
 import { reconcileRoute } from './trip-routes';
 
-/** Follows `splitFromTripId` to a stored trip, through parts that are new in the same push. */
-function findSplitOrigin(trip: Trip, { records, pushedTrips }: PushContext): Trip | undefined {
+/** Follows the origins of `trip` to a stored one, through trips that are new in the same push. */
+function findStoredOrigin(trip: Trip, { records, pushedTrips }: PushContext): Trip | undefined {
   const visitedIds = new Set<string>();
-  let originId = trip.splitFromTripId;
+  let originId = getOriginTripId(trip);
   while (originId !== null && !visitedIds.has(originId)) {
-    const origin = records.findRecord('trip', originId);
-    if (origin) return origin;
+    const storedOrigin = records.findRecord('trip', originId);
+    const pushedOrigin = pushedTrips.get(originId);
+    if (storedOrigin || !pushedOrigin) return storedOrigin;
     visitedIds.add(originId);
-    originId = pushedTrips.get(originId)?.splitFromTripId ?? null;
+    originId = getOriginTripId(pushedOrigin);
   }
   return undefined;
 }
 
-/** Once the origin of a split is deleted, only the client knows that the part's kilometres were claimed. */
-function findOrphanedClaim({ splitFromTripId, reportId }: Trip, { records }: PushContext): string | null {
-  return splitFromTripId !== null && records.findRecord('report', reportId)?.status === 'sent' ? reportId : null;
+/** Once the origin of a split or merge is deleted, only the client knows that the trip's kilometres were claimed. */
+function findOrphanedClaim(trip: Trip, { records }: PushContext): string | null {
+  const isSent = records.findRecord('report', trip.reportId)?.status === 'sent';
+  return isSent && getOriginTripId(trip) !== null ? trip.reportId : null;
 }
 
 /** Prices `trip` with the claim and the rate of `source`. Only sending a report sets the state `reported`. */
@@ -34,23 +36,24 @@ function priceEditedTrip(trip: Trip, source: Trip, { rateTables }: PushContext):
 function resolveTrip(edit: Trip, context: PushContext): Trip {
   const stored = context.records.findRecord('trip', edit.id);
   if (!stored) {
-    const origin = findSplitOrigin(edit, context) ?? { ...edit, reportId: findOrphanedClaim(edit, context) };
+    const origin = findStoredOrigin(edit, context) ?? { ...edit, reportId: findOrphanedClaim(edit, context) };
     return priceEditedTrip(edit, origin, context);
   }
 
-  const trip = fillTripAddresses(reconcileRoute(edit, stored, context.replacedTracks), listTripAddresses(stored));
+  const trip = fillTripAddresses(reconcileRoute(edit, stored), listTripAddresses(stored));
   if (stored.reportId !== null && !hasTripChanged(stored, trip)) return { ...stored, updatedAt: edit.updatedAt };
   return priceEditedTrip(trip, stored, context);
 }
 
-/** An edit from before a merge names the trip that the merge deleted; the record stays on the merged trip. */
+/** An edit from before a merge names a trip that the merge deleted; the record belongs to the merged trip. */
 function resolveTripChild<Child extends Expense | Suggestion>(
   kind: 'expense' | 'suggestion',
   edit: Child,
   { records }: PushContext,
 ): Child {
-  const stored = records.findRecord(kind, edit.id);
-  return stored && records.isDeleted({ kind: 'trip', id: edit.tripId }) ? { ...edit, tripId: stored.tripId } : edit;
+  if (!records.isDeleted({ kind: 'trip', id: edit.tripId })) return edit;
+  const tripId = records.findRecord(kind, edit.id)?.tripId ?? records.findMergedTrip(edit.tripId)?.id;
+  return { ...edit, tripId: tripId ?? edit.tripId };
 }
 
 /** Returns the edit with the server's values in the fields that a client cannot set. */

@@ -1,15 +1,8 @@
-import type { Instant, Trip } from '../records';
+import type { Trip } from '../records';
 
-// A split or merge moves kilometres between two trips. If an edit from a device that has not seen it restored one of
-// them whole, those kilometres would be counted twice or not at all. So the route competes apart from the other fields.
-
-/** A track version that a split, merge or trim has replaced. */
-export interface ReplacedTrack {
-  tripId: string;
-  trackVersion: string;
-  /** The stamp of the edit that replaced it. */
-  replacedAt: Instant;
-}
+// A split moves kilometres to another trip. If an edit from a device that has not seen it restored the whole route,
+// they would be counted twice. So the route competes apart from the other fields. Only a split or a trim changes a
+// trip's track, and both shorten it, so the shorter of two routes is never the outdated one.
 
 /** Returns the times, places, distances and track of `routeSource`, with the other fields of `detailSource`. */
 function combineVersions(routeSource: Trip, detailSource: Trip): Trip {
@@ -17,13 +10,10 @@ function combineVersions(routeSource: Trip, detailSource: Trip): Trip {
   return { ...routeSource, updatedAt, state, type, vehicleId, purpose, routeNote, passengerCount, passengerNames };
 }
 
-/** Returns `edit` with the latest route, and with the other fields of `stored` where only its route is the latest. */
-export function reconcileRoute(edit: Trip, stored: Trip, replacedTracks: ReplacedTrack[]): Trip {
+/** Returns `edit` with the shorter route, and with the other fields of `stored` where only its route wins. */
+export function reconcileRoute(edit: Trip, stored: Trip): Trip {
   if (stored.trackVersion === null || edit.trackVersion === stored.trackVersion) return edit;
-  const isRouteStale = replacedTracks.some(
-    ({ tripId, trackVersion, replacedAt }) =>
-      tripId === edit.id && (trackVersion === edit.trackVersion || replacedAt > edit.updatedAt),
-  );
-  if (isRouteStale) return combineVersions(stored, edit);
+  const isShorter = (edit.gpsDistanceKm ?? 0) < (stored.gpsDistanceKm ?? 0);
+  if (!isShorter) return combineVersions(stored, edit);
   return edit.updatedAt < stored.updatedAt ? combineVersions(edit, stored) : edit;
 }

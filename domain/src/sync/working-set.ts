@@ -1,4 +1,4 @@
-import type { RecordKey, RecordKind, RecordsByKind } from '../records';
+import type { RecordKey, RecordKind, RecordsByKind, Trip } from '../records';
 import type { RecordVersion } from './protocol';
 import { formatRecordKey, getRecordKey, isTombstone, selectRecords } from './record-version';
 
@@ -27,6 +27,11 @@ export class WorkingSet {
 
   listRecords<Kind extends RecordKind>(kind: Kind): RecordsByKind[Kind][] {
     return selectRecords([...this.versions.values()], kind);
+  }
+
+  /** Returns the live trip that a merge has replaced `tripId` with. */
+  findMergedTrip(tripId: string): Trip | undefined {
+    return this.listRecords('trip').find((trip) => trip.mergedTripIds.includes(tripId));
   }
 
   writeVersion(version: RecordVersion): void {

@@ -50,6 +50,7 @@ export function createBlankTrip({ id, vehicleId, startedAt, endedAt }: TripIdent
     amountNok: 0,
     reportId: null,
     splitFromTripId: null,
+    mergedTripIds: [],
     trackVersion: null,
   };
 }

@@ -48,8 +48,9 @@ describe('combineTrips', () => {
 });
 
 describe('mergeTrips', () => {
-  it('moves the expenses to the first trip and deletes the second', () => {
+  it('replaces both trips with a new one that has their expenses', () => {
     const changeSet = mergeTrips({
+      tripId: 'merged',
       first: { trip: outbound, expenses: [], suggestions: [], points: [] },
       second: { trip: inbound, expenses: [buildExpense({ tripId: 'inbound' })], suggestions: [], points: [] },
       rateTables: RATE_TABLES,
@@ -57,10 +58,13 @@ describe('mergeTrips', () => {
     });
     expect(changeSet).toMatchObject({
       upserts: [
-        { record: { id: 'outbound', distanceKm: 20, amountNok: 89.6 } },
-        { kind: 'expense', record: { tripId: 'outbound' } },
+        { record: { id: 'merged', mergedTripIds: ['outbound', 'inbound'], distanceKm: 20, amountNok: 89.6 } },
+        { kind: 'expense', record: { tripId: 'merged' } },
       ],
-      deletions: [{ kind: 'trip', id: 'inbound' }],
+      deletions: [
+        { kind: 'trip', id: 'outbound' },
+        { kind: 'trip', id: 'inbound' },
+      ],
     });
   });
 
@@ -70,6 +74,7 @@ describe('mergeTrips', () => {
     const first = buildRecordedTrip([{ driveKm: 10 }], { endedAt: '2026-05-04T06:10:20.000Z' });
     const second = buildRecordedTrip([{ driveKm: 5 }], { startedAt: '2026-05-04T07:00:00.000Z', startLat: 60.0075 });
     const { upserts = [], tracks = [] } = mergeTrips({
+      tripId: 'merged',
       first: { ...first, ...children },
       second: { ...second, ...children },
       ...context,

@@ -1,6 +1,14 @@
 import { type RateTables, sumKm } from '../allowance';
 import { MINUTE_MS } from '../format';
-import { type ChangeSet, tagRecords, type TrackPoint, type Trip, type TripAggregate, type Visit } from '../records';
+import {
+  type ChangeSet,
+  tagRecords,
+  type TrackPoint,
+  type Trip,
+  type TripAggregate,
+  UNSAVED,
+  type Visit,
+} from '../records';
 import { getDistanceM } from '../track';
 import { joinTexts } from './join-texts';
 import { clearUnusedOverrideReason } from './trip-distance';
@@ -9,6 +17,8 @@ import { formatViaNote } from './trip-texts';
 import { reviseTrip } from './trip-state';
 
 export interface MergeRequest {
+  /** A new UUID for the merged trip. */
+  tripId: string;
   /** The earlier trip. `points` is empty for a trip without a track. */
   first: TripAggregate & { points: TrackPoint[] };
   second: TripAggregate & { points: TrackPoint[] };
@@ -64,25 +74,30 @@ function joinTracks(firstPoints: TrackPoint[], secondPoints: TrackPoint[]): Trac
   return [...firstPoints, { ...nextPoint, isAfterGap: getDistanceM(lastPoint, nextPoint) > 0 }, ...laterPoints];
 }
 
-/** The inverse of `splitTrip`, for trips without a `findMergeBlocker`. The result keeps the id of `first`. */
-export function mergeTrips({ first, second, rateTables, createId }: MergeRequest): ChangeSet {
-  const tripId = first.trip.id;
+/**
+ * The inverse of `splitTrip`, for trips without a `findMergeBlocker`. A new trip replaces both: if one of them held the
+ * kilometres of the other, another device's edit or deletion of it would lose them.
+ */
+export function mergeTrips({ tripId, first, second, rateTables, createId }: MergeRequest): ChangeSet {
   const points = joinTracks(first.points, second.points);
   const trackVersion = points.length > 0 ? createId() : null;
-  const trip = reviseTrip({ ...combineTrips(first.trip, second.trip), trackVersion }, rateTables);
+  const trip: Trip = {
+    ...combineTrips(first.trip, second.trip),
+    id: tripId,
+    updatedAt: UNSAVED,
+    splitFromTripId: null,
+    mergedTripIds: [first.trip.id, second.trip.id, ...first.trip.mergedTripIds, ...second.trip.mergedTripIds],
+    trackVersion,
+  };
+  const suggestions = [...first.suggestions, ...second.suggestions].map((suggestion) => ({ ...suggestion, tripId }));
+  const expenses = [...first.expenses, ...second.expenses].map((expense) => ({ ...expense, tripId }));
   return {
     upserts: [
-      ...tagRecords('trip', [trip]),
-      ...tagRecords(
-        'suggestion',
-        second.suggestions.map((suggestion) => ({ ...suggestion, tripId })),
-      ),
-      ...tagRecords(
-        'expense',
-        second.expenses.map((expense) => ({ ...expense, tripId })),
-      ),
+      ...tagRecords('trip', [reviseTrip(trip, rateTables)]),
+      ...tagRecords('suggestion', suggestions),
+      ...tagRecords('expense', expenses),
     ],
-    deletions: [{ kind: 'trip', id: second.trip.id }],
+    deletions: [first.trip, second.trip].map(({ id }) => ({ kind: 'trip', id })),
     tracks: trackVersion === null ? [] : [{ tripId, trackVersion, points }],
   };
 }

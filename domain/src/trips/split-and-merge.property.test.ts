@@ -4,7 +4,7 @@ import { buildExpense, buildSuggestion, createTestId, RATE_TABLES } from '../../
 import { buildRecordedTrip, type Leg } from '../../test/recorded-trip';
 import { priceTrip, roundKm, sumKm, sumNok } from '../allowance';
 import { toInstant } from '../format';
-import type { ChangeSet, TrackPoint, TripAggregate } from '../records';
+import { type ChangeSet, type TrackPoint, type TripAggregate, UNSAVED } from '../records';
 import { selectRecords } from '../sync';
 import { isDistanceOverridden, validateTrip } from '../validation';
 import { listCutPoints } from './cut-points';
@@ -177,13 +177,15 @@ describe('every split', () => {
     assertForEverySplit((original, first, second) => {
       expect(findMergeBlocker(first.trip, second.trip)).toBeNull();
       const changeSet = mergeTrips({
+        tripId: original.trip.id,
         first,
         second,
         rateTables: RATE_TABLES,
         createId: () => original.trip.trackVersion ?? '',
       });
+      const trip = { ...original.trip, updatedAt: UNSAVED, mergedTripIds: [first.trip.id, second.trip.id] };
       expect(applyChangeSet([first, second], changeSet)).toEqual([
-        { ...original, expenses: upsertById(original.expenses) },
+        { ...original, trip, expenses: upsertById(original.expenses) },
       ]);
     });
   });

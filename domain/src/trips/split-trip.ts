@@ -59,7 +59,8 @@ export function splitTrip(request: CutRequest): ChangeSet {
   const { trip } = request.aggregate;
   const parts = divideTrip({ trip, points }, cut, favourites);
   const first = finishPart(parts.first, {}, request);
-  const second = finishPart(parts.second, { id: createId(), updatedAt: UNSAVED, splitFromTripId: trip.id }, request);
+  const identity = { id: createId(), updatedAt: UNSAVED, splitFromTripId: trip.id, mergedTripIds: [] };
+  const second = finishPart(parts.second, identity, request);
 
   const tripId = second.trip.id;
   const suggestions = listLaterSuggestions(request).map((suggestion) => ({ ...suggestion, tripId }));

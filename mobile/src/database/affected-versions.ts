@@ -1,4 +1,4 @@
-import { type RecordKey, type TaggedRecord, tagRecords, UNSAVED } from '@veilogg/domain/records';
+import { getOriginTripId, type RecordKey, type TaggedRecord, tagRecords, UNSAVED } from '@veilogg/domain/records';
 import {
   formatRecordKey,
   getRecordKey,
@@ -15,10 +15,10 @@ import { formatVersionKey } from './server-versions';
 import { isInList } from './sql-lists';
 import { listVersions } from './version.queries';
 
-/** Lists the trip that each record belongs to or was split from. */
+/** Lists the trip that each record belongs to or originates from. */
 function listParentTripKeys(versions: TaggedRecord[]): RecordKey[] {
   const tripIds = [
-    ...selectRecords(versions, 'trip').flatMap((trip) => trip.splitFromTripId ?? []),
+    ...selectRecords(versions, 'trip').flatMap((trip) => getOriginTripId(trip) ?? []),
     ...versions.flatMap(({ record }) => ('tripId' in record ? record.tripId : [])),
   ];
   return tripIds.map((id) => ({ kind: 'trip', id }));
@@ -62,7 +62,7 @@ export async function loadAffectedVersions(
     ...tagRecords('agreedRate', await listRecords(database, 'agreedRate')),
   ];
 
-  // The phone keeps no tombstones, so a referenced record that is neither stored nor upserted is a deleted one.
+  // A referenced record that is neither stored nor upserted is a deleted one.
   const versionsByKey = new Map<string, RecordVersion>(
     references.map(({ kind, id }) => [formatRecordKey({ kind, id }), { kind, id, updatedAt: UNSAVED, deleted: true }]),
   );

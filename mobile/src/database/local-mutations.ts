@@ -89,7 +89,8 @@ export async function applyLocalMutations(
   const changes = [...outcome.changes, ...listRejectedRecords(mutations, outcome.results)];
 
   await storeVersions(transaction, changes);
-  await enqueueMutations(transaction, mutations);
+  const replacedVersions = changes.flatMap((change) => findReplacedRecord(change, storedVersions) ?? []);
+  await enqueueMutations(transaction, mutations, replacedVersions);
   await enqueueNewReceipts(transaction, changes, storedVersions);
 
   const mutatedKeys = new Set(mutations.map((mutation) => formatRecordKey(getRecordKey(mutation))));

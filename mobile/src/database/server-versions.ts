@@ -1,10 +1,10 @@
-import type { Trip } from '@veilogg/domain/records';
+import type { TaggedRecord, Trip } from '@veilogg/domain/records';
 import { formatRecordKey, getRecordKey, isTombstone, type RecordVersion, selectRecords } from '@veilogg/domain/sync';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from './database';
 import { findRecord } from './record.queries';
-import { isInList } from './sql-lists';
-import { rollbackVersions, syncQueue } from './sync.tables';
+import { isInList, splitIntoBatches } from './sql-lists';
+import { confirmedDeletions, rollbackVersions, syncQueue } from './sync.tables';
 import { storeVersions } from './version.queries';
 
 export function formatVersionKey(version: RecordVersion): string {
@@ -19,6 +19,20 @@ async function storeClaims(transaction: Database, serverTrips: Trip[]): Promise<
   }
 }
 
+async function updateQueuedServerVersions(transaction: Database, serverVersions: TaggedRecord[]): Promise<void> {
+  for (const serverVersion of serverVersions) {
+    const recordKey = formatVersionKey(serverVersion);
+    await transaction.update(syncQueue).set({ serverVersion }).where(eq(syncQueue.recordKey, recordKey));
+  }
+}
+
+async function confirmDeletions(transaction: Database, versions: RecordVersion[]): Promise<void> {
+  for (const keys of splitIntoBatches(versions.filter(isTombstone).map(getRecordKey))) {
+    await transaction.delete(syncQueue).where(isInList(syncQueue.recordKey, keys.map(formatRecordKey)));
+    await transaction.insert(confirmedDeletions).values(keys).onConflictDoNothing();
+  }
+}
+
 /**
  * Stores what the server answered, without queueing it. A tombstone always wins. A record with a queued edit keeps
  * that edit, because the server decides the conflict when the edit is pushed.
@@ -26,8 +40,7 @@ async function storeClaims(transaction: Database, serverTrips: Trip[]): Promise<
 export async function storeServerVersions(transaction: Database, versions: RecordVersion[]): Promise<void> {
   if (versions.length === 0) return;
   const keys = versions.map(formatVersionKey);
-  const deletedKeys = versions.filter(isTombstone).map(formatVersionKey);
-  await transaction.delete(syncQueue).where(isInList(syncQueue.recordKey, deletedKeys));
+  await confirmDeletions(transaction, versions);
   await transaction.delete(rollbackVersions).where(isInList(rollbackVersions.recordKey, keys));
 
   const queuedEdits = await transaction
@@ -39,7 +52,10 @@ export async function storeServerVersions(transaction: Database, versions: Recor
     transaction,
     versions.filter((version) => !editedKeys.has(formatVersionKey(version))),
   );
-  const skippedVersions = versions.filter((version) => editedKeys.has(formatVersionKey(version)));
+  const skippedVersions = versions.filter((version): version is TaggedRecord =>
+    editedKeys.has(formatVersionKey(version)),
+  );
+  await updateQueuedServerVersions(transaction, skippedVersions);
   await storeClaims(transaction, selectRecords(skippedVersions, 'trip'));
 }
 

@@ -1,6 +1,6 @@
 import type { Instant, RecordKind, TaggedRecord } from '@veilogg/domain/records';
 import type { Mutation } from '@veilogg/domain/sync';
-import { integer, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text, unique } from 'drizzle-orm/sqlite-core';
 
 /** What the server has not acknowledged. A newer entry replaces the one with the same `recordKey` and `type`. */
 export const syncQueue = sqliteTable(
@@ -16,6 +16,8 @@ export const syncQueue = sqliteTable(
     recordId: text('record_id').notNull(),
     /** Null for a file. */
     mutation: text('mutation', { mode: 'json' }).$type<Mutation>(),
+    /** For an edit, the server's latest known version of the record. Null if the server has none. */
+    serverVersion: text('server_version', { mode: 'json' }).$type<TaggedRecord>(),
     /** Why the server rejected the entry. While this is set, the entry is not sent. */
     errorCode: text('error_code'),
   },
@@ -42,12 +44,20 @@ export const rollbackVersions = sqliteTable('rollback_versions', {
   version: text('version', { mode: 'json' }).$type<TaggedRecord>().notNull(),
 });
 
+/** The deletions that the server has confirmed, kept in order to repeat them if it is restored from a backup. */
+export const confirmedDeletions = sqliteTable(
+  'confirmed_deletions',
+  { kind: text('kind').$type<RecordKind>().notNull(), id: text('id').notNull() },
+  (table) => [primaryKey({ columns: [table.kind, table.id] })],
+);
+
 /** The trips that were stored with a position that has no address. */
 export const geocodingQueue = sqliteTable('geocoding_queue', {
   tripId: text('trip_id').primaryKey(),
 });
 
-/** Receipt files that no expense refers to. A transaction cannot delete them, since it may roll back. */
-export const obsoleteReceipts = sqliteTable('obsolete_receipts', {
+/** Receipt files that their expense no longer names. Another device's edit can name one again while the expense exists. */
+export const replacedReceipts = sqliteTable('replaced_receipts', {
   receiptUri: text('receipt_uri').primaryKey(),
+  expenseId: text('expense_id').notNull(),
 });

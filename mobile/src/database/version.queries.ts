@@ -12,7 +12,8 @@ import type { Database } from './database';
 import { listRecords } from './record.queries';
 import { RECORD_TABLES, tracks } from './record.tables';
 import { isInList, splitIntoBatches } from './sql-lists';
-import { geocodingQueue, obsoleteReceipts, syncQueue } from './sync.tables';
+import { enqueueFiles } from './sync-queue.queries';
+import { geocodingQueue, replacedReceipts, syncQueue } from './sync.tables';
 
 function selectIds(keys: RecordKey[], kind: RecordKind): string[] {
   return keys.filter((key) => key.kind === kind).map((key) => key.id);
@@ -32,14 +33,25 @@ export function listReceiptUris(versions: RecordVersion[]): string[] {
   return selectRecords(versions, 'expense').flatMap((expense) => expense.receiptUri ?? []);
 }
 
-async function markObsoleteReceipts(transaction: Database, versions: RecordVersion[]): Promise<void> {
+/** A replaced receipt that `versions` name again is queued, because it may have been replaced before its upload. */
+async function trackReplacedReceipts(transaction: Database, versions: RecordVersion[]): Promise<void> {
   const expenseKeys = versions.map(getRecordKey).filter((key) => key.kind === 'expense');
   if (expenseKeys.length === 0) return;
-  const previousUris = listReceiptUris(await listVersions(transaction, expenseKeys));
-  for (const batch of splitIntoBatches(previousUris.map((receiptUri) => ({ receiptUri })))) {
-    await transaction.insert(obsoleteReceipts).values(batch).onConflictDoNothing();
+  const namedUris = listReceiptUris(versions);
+  const restoredRows = await transaction
+    .delete(replacedReceipts)
+    .where(isInList(replacedReceipts.receiptUri, namedUris))
+    .returning();
+  const restoredKeys = restoredRows.map(({ expenseId }): RecordKey => ({ kind: 'expense', id: expenseId }));
+  await enqueueFiles(transaction, restoredKeys);
+
+  const replacedRows = selectRecords(await listVersions(transaction, expenseKeys), 'expense').flatMap(
+    ({ id, receiptUri }) =>
+      receiptUri === null || namedUris.includes(receiptUri) ? [] : { receiptUri, expenseId: id },
+  );
+  for (const batch of splitIntoBatches(replacedRows)) {
+    await transaction.insert(replacedReceipts).values(batch).onConflictDoNothing();
   }
-  await transaction.delete(obsoleteReceipts).where(isInList(obsoleteReceipts.receiptUri, listReceiptUris(versions)));
 }
 
 async function enqueueGeocoding(transaction: Database, versions: RecordVersion[]): Promise<void> {
@@ -75,7 +87,7 @@ async function deleteRecords(transaction: Database, keys: RecordKey[]): Promise<
 
 /** Writes `versions` as they are. Features write through `commitChanges`. */
 export async function storeVersions(transaction: Database, versions: RecordVersion[]): Promise<void> {
-  await markObsoleteReceipts(transaction, versions);
+  await trackReplacedReceipts(transaction, versions);
   await enqueueGeocoding(transaction, versions);
   await upsertRecords(transaction, versions);
   await deleteRecords(transaction, versions.filter(isTombstone));

@@ -1,13 +1,12 @@
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
-import express, { type Request, type Response, Router } from 'express';
+import { type Request, type Response, Router } from 'express';
 import type { z } from 'zod';
 import type { AppContext } from '../context';
 import { authenticateRequest, type Session } from '../modules/auth/session.service';
 import { ProblemError } from './problem';
+import { readBody } from './read-body';
 import type { FileResponse, Route } from './route';
 
-const DEFAULT_MAX_BODY_BYTES = 10_000;
 const MAX_REPORTED_ISSUE_COUNT = 5;
 const MAX_DETAIL_LENGTH = 1000;
 
@@ -22,17 +21,6 @@ async function authoriseRequest(
     throw new ProblemError(403, 'email_unverified', 'The e-mail address of the account is not verified.');
   }
   return session;
-}
-
-async function readBody(route: Route, request: Request, response: Response): Promise<unknown> {
-  const { bodyMediaType, maxBodyBytes: limit = DEFAULT_MAX_BODY_BYTES } = route;
-  const type = bodyMediaType ?? 'application/json';
-  if (request.is(type) === false) {
-    throw new ProblemError(415, 'unsupported_media_type', `Expected a body with Content-Type ${type}.`);
-  }
-  const parseBody = bodyMediaType ? express.raw({ type, limit }) : express.json({ limit });
-  await promisify(parseBody)(request, response);
-  return request.body;
 }
 
 function parseInput<Schema extends z.ZodType>(name: string, schema: Schema, input: unknown): z.output<Schema> {
@@ -63,7 +51,8 @@ async function handleRequest(route: Route, context: AppContext, request: Request
   const session = await authoriseRequest(route, context, request);
   const params = route.params ? parseInput('params', route.params, request.params) : {};
   const query = route.query ? parseInput('query', route.query, request.query) : {};
-  const body = route.body && parseInput('body', route.body, await readBody(route, request, response));
+  const exchange = { context, userId: session?.userId, request, response };
+  const body = route.body && parseInput('body', route.body, await readBody(route, exchange));
 
   if (route.getETag) {
     const eTag = `"${await route.getETag(context)}"`;

@@ -28,12 +28,13 @@ function describeSuccess({ response }: Route): ZodOpenApiResponsesObject {
 }
 
 /** Lists the router's problems and the handler's as pairs of status and code. */
-function listProblems({ access, params, query, body, problems = {} }: Route): [string, string][] {
+function listProblems({ access, params, query, body, maxBodyBytes, problems = {} }: Route): [string, string][] {
   const entries: [string, string][] = [];
   if (params ?? query ?? body) entries.push(['400', 'invalid_request']);
   if (access !== 'public') entries.push(['401', 'invalid_token'], ['401', 'account_deleted']);
   if (access === 'verified') entries.push(['403', 'email_unverified']);
   if (body) entries.push(['413', 'body_too_large'], ['415', 'unsupported_media_type']);
+  if (maxBodyBytes) entries.push(['429', 'rate_limited']);
   for (const [status, codes] of Object.entries(problems)) {
     for (const code of codes) entries.push([status, code]);
   }

@@ -52,6 +52,7 @@ export interface Route<
   documentedBody?: z.ZodType;
   /** Defaults to JSON. A body of another type reaches the `body` schema as a Buffer. */
   bodyMediaType?: string;
+  /** Raises the limit from 10 kB, and makes the requests count against the account's `getUploadLimits`. */
   maxBodyBytes?: number;
   response?: Response;
   /** The problem codes that the handler throws, by status. */

@@ -23,14 +23,16 @@ async function downloadOnce<Result>(
 ): Promise<Result> {
   const { idleTimeoutMs = 60_000, headers } = options;
   const controller = new AbortController();
-  const timeout = setTimeout(
-    () => controller.abort(new Error(`timeout after ${idleTimeoutMs} ms without data`)),
-    idleTimeoutMs,
-  );
+  let timeout = setTimeout(abortDownload, idleTimeoutMs);
+
+  function abortDownload(): void {
+    controller.abort(new Error(`timeout after ${idleTimeoutMs} ms without data`));
+  }
 
   async function* readChunks(response: Response): AsyncIterable<Uint8Array> {
     for await (const chunk of response.body ?? []) {
-      timeout.refresh();
+      clearTimeout(timeout);
+      timeout = setTimeout(abortDownload, idleTimeoutMs);
       yield chunk;
     }
   }

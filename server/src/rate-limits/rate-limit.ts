@@ -25,10 +25,15 @@ function createLimiter({ database }: AppContext, { name, maxCount, windowMs }: R
   });
 }
 
-/** Counts one request for `subject`, and throws a 429 problem above the limit. Call it outside any transaction. */
-export async function consumeRateLimit(context: AppContext, limit: RateLimit, subject: string): Promise<void> {
+/** Adds `count` for `subject`, and throws a 429 problem above the limit. Call it outside any transaction. */
+export async function consumeRateLimit(
+  context: AppContext,
+  limit: RateLimit,
+  subject: string,
+  count = 1,
+): Promise<void> {
   try {
-    await createLimiter(context, limit).consume(computeKeyedHash(context.config, limit.name, subject));
+    await createLimiter(context, limit).consume(computeKeyedHash(context.config, limit.name, subject), count);
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);

@@ -10,6 +10,8 @@ export const users = pgTable('users', {
   createdAt: instant().notNull(),
   /** The number of the account's latest change. It is the source of the pull cursor. */
   changeCounter: bigint({ mode: 'number' }).notNull().default(0),
+  /** The first part of each cursor. Restoring a backup replaces it, which expires the cursors that clients hold. */
+  syncEpoch: uuid().notNull().defaultRandom(),
 });
 
 export type User = typeof users.$inferSelect;

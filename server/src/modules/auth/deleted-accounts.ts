@@ -15,7 +15,11 @@ export async function recordAccountDeletion(executor: Executor, userId: string):
     .onConflictDoNothing();
 }
 
+export function createAccountDeletedProblem(): ProblemError {
+  return new ProblemError(401, 'account_deleted', 'The account of the token is deleted.');
+}
+
 export async function assertAccountNotDeleted(executor: Executor, userId: string): Promise<void> {
   const rowCount = await executor.$count(deletedAccounts, eq(deletedAccounts.userIdHash, hashUserId(userId)));
-  if (rowCount > 0) throw new ProblemError(401, 'account_deleted', 'The account of the token is deleted.');
+  if (rowCount > 0) throw createAccountDeletedProblem();
 }

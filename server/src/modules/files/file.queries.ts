@@ -1,10 +1,10 @@
 import type { Instant } from '@veilogg/domain/records';
-import type { EncodedTrack, ReplacedTrack } from '@veilogg/domain/sync';
-import { and, eq } from 'drizzle-orm';
+import type { EncodedTrack } from '@veilogg/domain/sync';
+import { and, eq, notExists } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { matchIds } from '../records/record.queries';
 import { trips } from '../records/trip-record.tables';
-import { receipts, replacedTracks, tracks } from './file.tables';
+import { receipts, tracks } from './file.tables';
 
 export interface ReceiptKey {
   expenseId: string;
@@ -48,25 +48,10 @@ export function listTripsWithTrack(executor: Executor, userId: string): Promise<
     .where(eq(tracks.userId, userId));
 }
 
-export function listReplacedTracks(executor: Executor, userId: string, tripIds: string[]): Promise<ReplacedTrack[]> {
-  return executor
-    .select()
-    .from(replacedTracks)
-    .where(and(eq(replacedTracks.userId, userId), matchIds(replacedTracks.tripId, tripIds)));
-}
-
-/** Records the replacements, and deletes the points, which may be private driving that the driver trimmed off. */
-export async function recordReplacedTracks(
-  executor: Executor,
-  userId: string,
-  replacements: ReplacedTrack[],
-): Promise<void> {
-  for (const { tripId, trackVersion, replacedAt } of replacements) {
-    await executor.insert(replacedTracks).values({ userId, tripId, trackVersion, replacedAt }).onConflictDoNothing();
-    await executor
-      .delete(tracks)
-      .where(and(eq(tracks.userId, userId), eq(tracks.tripId, tripId), eq(tracks.trackVersion, trackVersion)));
-  }
+/** Deletes the tracks that their trips no longer name. They may hold private driving that the driver trimmed off. */
+export async function deleteReplacedTracks(executor: Executor, userId: string, tripIds: string[]): Promise<void> {
+  const isReplaced = notExists(executor.select({ id: trips.id }).from(trips).where(isCurrentTrack));
+  await executor.delete(tracks).where(and(eq(tracks.userId, userId), matchIds(tracks.tripId, tripIds), isReplaced));
 }
 
 export async function insertReceipt(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idParamsSchema } from '../../http/field.schemas';
 import { defineRoute, type Route } from '../../http/route';
 import { receiptUriSchema } from '../records/record.schemas';
-import { trackSchema } from './file.schemas';
+import { trackSchema, trackUploadSchema } from './file.schemas';
 import { getReceipt, getTrack, saveReceipt, saveTrack } from './file.service';
 
 export const fileRoutes: Route[] = [
@@ -14,7 +14,8 @@ export const fileRoutes: Route[] = [
     summary: 'Store one version of the track of a pushed trip',
     access: 'verified',
     params: idParamsSchema,
-    body: trackSchema,
+    body: trackUploadSchema,
+    documentedBody: trackSchema,
     maxBodyBytes: SYNC_LIMITS.maxTrackBytes,
     problems: { 404: ['not_found'] },
     handle: ({ context, session, params, body }) => saveTrack(context.database, session.userId, params.id, body),

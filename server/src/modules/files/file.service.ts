@@ -5,10 +5,11 @@ import { getRecord } from '../records/record.queries';
 import { withAccountLock } from '../records/write-records';
 import { findReceipt, findTrack, insertReceipt, insertTrack, type ReceiptKey } from './file.queries';
 
+/** Ignores a version that another device has replaced, because the trip never names it again. */
 export function saveTrack(database: Database, userId: string, tripId: string, track: EncodedTrack): Promise<void> {
   return withAccountLock(database, userId, async (transaction) => {
-    await getRecord(transaction, userId, 'trip', tripId);
-    await insertTrack(transaction, userId, tripId, track);
+    const { trackVersion } = await getRecord(transaction, userId, 'trip', tripId);
+    if (track.trackVersion === trackVersion) await insertTrack(transaction, userId, tripId, track);
   });
 }
 

@@ -1,25 +1,19 @@
 import type { TrackTuple } from '@veilogg/domain/sync';
 import { foreignKey, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { bytea, instant } from '../../database/columns';
+import { bytea } from '../../database/columns';
 import { defineTripForeignKey, expenses } from '../records/trip-record.tables';
-
-const trackKeyColumns = { userId: uuid().notNull(), tripId: uuid().notNull(), trackVersion: uuid().notNull() };
 
 export const tracks = pgTable(
   'tracks',
-  { ...trackKeyColumns, points: json().$type<TrackTuple[]>().notNull() },
+  {
+    userId: uuid().notNull(),
+    tripId: uuid().notNull(),
+    trackVersion: uuid().notNull(),
+    points: json().$type<TrackTuple[]>().notNull(),
+  },
   (table) => [
     primaryKey({ columns: [table.userId, table.tripId, table.trackVersion] }),
     defineTripForeignKey('tracks_trip_fk', table),
-  ],
-);
-
-export const replacedTracks = pgTable(
-  'replaced_tracks',
-  { ...trackKeyColumns, replacedAt: instant().notNull() },
-  (table) => [
-    primaryKey({ columns: [table.userId, table.tripId, table.trackVersion] }),
-    defineTripForeignKey('replaced_tracks_trip_fk', table),
   ],
 );
 

@@ -30,6 +30,8 @@ import { perKmNokSchema } from '../rates/rate.schemas';
 
 // These schemas check types and machine-written fields. `validateRecord` in domain checks what the driver enters.
 
+const MAX_MERGED_TRIP_COUNT = 1000;
+
 const syncedRecordSchema = z.strictObject({ id: idSchema, updatedAt: instantSchema });
 
 /** It becomes a file name on other devices and in the export, so it can hold no path. */
@@ -106,6 +108,7 @@ export const tripSchema = syncedRecordSchema
     amountNok: z.number(),
     reportId: idSchema.nullable(),
     splitFromTripId: idSchema.nullable(),
+    mergedTripIds: z.array(idSchema).max(MAX_MERGED_TRIP_COUNT),
     trackVersion: idSchema.nullable(),
   })
   .meta({ id: 'Trip' }) satisfies z.ZodType<Trip>;

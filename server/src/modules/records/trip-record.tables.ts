@@ -61,6 +61,7 @@ export const trips = pgTable(
     amountNok: decimal().notNull(),
     reportId: uuid(),
     splitFromTripId: uuid(),
+    mergedTripIds: uuid().array().notNull(),
     trackVersion: uuid(),
   },
   (table) => [

@@ -7,12 +7,15 @@ import { buildLongFieldCorrection, buildLongFieldSource } from '@veilogg/domain/
 import type { Browser } from 'playwright-core';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { extractPageTexts } from '../../../test/report-account';
+import { createTestEnvironment } from '../../../test/test-server';
+import { loadConfig } from '../../config';
 import { findChromiumPath } from './chromium-path';
 import { createPdfPrinter, launchChromium } from './pdf-printer';
 
+const config = loadConfig(createTestEnvironment('postgres://localhost/unused', 'smtp://localhost'));
 let browser: Browser;
 const printer = createPdfPrinter(async () => {
-  browser = await launchChromium(findChromiumPath(process.env.CHROMIUM_PATH));
+  browser = await launchChromium(findChromiumPath(config.CHROMIUM_PATH), config.CHROMIUM_SANDBOX);
   return browser;
 });
 

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import pRetry from 'p-retry';
 import pTimeout, { TimeoutError } from 'p-timeout';
 import { type Browser, type BrowserContext, chromium } from 'playwright-core';
+import { SetupError } from '../../setup-error';
 
 export interface PdfPrinter {
   printPdf(html: string): Promise<Buffer>;
@@ -11,16 +12,28 @@ export interface PdfPrinter {
 const MAX_CONCURRENT_PRINT_COUNT = 2;
 const PRINT_TIMEOUT_MS = 90_000;
 
-export function launchChromium(executablePath: string): Promise<Browser> {
-  const env = { PATH: process.env.PATH, HOME: process.env.HOME };
-  // The server handles the signals, so that a print in progress can finish. Chromium inherits none of its secrets.
-  return chromium.launch({
-    executablePath,
-    env,
-    handleSIGINT: false,
-    handleSIGTERM: false,
-    handleSIGHUP: false,
-  });
+/** Playwright quotes each line of Chromium's stderr after `[err]`. */
+const SANDBOX_FAILURE_PATTERN = /\[err\].*sandbox|sandboxing failed/i;
+
+/** The sandbox confines the decoding of uploaded images. Chromium refuses to start it as root. */
+export async function launchChromium(executablePath: string, isSandboxed = process.getuid?.() !== 0): Promise<Browser> {
+  try {
+    // The server handles the signals, so that a print in progress can finish. Chromium inherits none of its secrets.
+    return await chromium.launch({
+      executablePath,
+      chromiumSandbox: isSandboxed,
+      env: { PATH: process.env.PATH, HOME: process.env.HOME },
+      handleSIGINT: false,
+      handleSIGTERM: false,
+      handleSIGHUP: false,
+    });
+  } catch (cause) {
+    if (!SANDBOX_FAILURE_PATTERN.test(String(cause))) throw cause;
+    throw new SetupError(
+      "Chromium's sandbox cannot start: run as a non-root user with unprivileged user namespaces, or set CHROMIUM_SANDBOX=false.",
+      { cause },
+    );
+  }
 }
 
 async function printInContext(browserContext: BrowserContext, html: string): Promise<Buffer> {

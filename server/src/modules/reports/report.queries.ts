@@ -1,7 +1,13 @@
 import { getPeriodBounds, toOsloDate } from '@veilogg/domain/format';
 import type { Period, Report, ReportHeader } from '@veilogg/domain/records';
-import { getOriginalId, getReportPeriod, type OlderTrips, type ReportSource } from '@veilogg/domain/reports';
-import { and, count, desc, eq, getTableColumns, gte, isNull, lt, min, or, type SQL } from 'drizzle-orm';
+import {
+  getOriginalId,
+  getReportPeriod,
+  getSurroundingPeriod,
+  type OlderTrips,
+  type ReportSource,
+} from '@veilogg/domain/reports';
+import { and, count, desc, eq, getTableColumns, gte, isNull, lt, lte, min, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import type { Session } from '../auth/session.service';
 import { readAccountRecords } from '../logbook/logbook.queries';
@@ -24,6 +30,11 @@ function matchPeriod(period: Period): SQL | undefined {
   return and(gte(trips.startedAt, start), lt(trips.startedAt, end));
 }
 
+function matchRevisedReports({ from, to }: Period): SQL | undefined {
+  const isRevised = or(eq(reports.isChangedAfterSending, true), eq(reports.kind, 'correction'));
+  return and(isRevised, lte(reports.periodFrom, to), gte(reports.periodTo, from));
+}
+
 async function findOlderTrips(executor: Executor, userId: string, period: Period): Promise<OlderTrips | null> {
   const isOlder = lt(trips.startedAt, getPeriodBounds(period).start);
   const [row] = await executor
@@ -36,11 +47,15 @@ async function findOlderTrips(executor: Executor, userId: string, period: Period
 async function readSource(
   executor: Executor,
   { userId, account }: Session,
-  tripCondition: SQL | undefined,
+  period: Period,
+  tripCondition?: SQL,
   reportCondition?: SQL,
 ): Promise<ReportSource> {
   const { profile, vehicles, recipients, favourites, rates, agreedRates } = await readAccountRecords(executor, userId);
-  const sourceTrips = await listRecords(executor, userId, 'trip', { where: tripCondition });
+  const surroundingPeriod = getSurroundingPeriod(period);
+  const sourceTrips = await listRecords(executor, userId, 'trip', {
+    where: or(matchPeriod(surroundingPeriod), tripCondition),
+  });
   const tripIds = sourceTrips.map((trip) => trip.id);
   return {
     email: account.email,
@@ -53,7 +68,7 @@ async function readSource(
     expenses: await listTripChildren(executor, userId, 'expense', tripIds),
     suggestions: await listTripChildren(executor, userId, 'suggestion', tripIds),
     reports: await listRecords(executor, userId, 'report', {
-      where: or(eq(reports.isDeliveryUncertain, true), reportCondition),
+      where: or(eq(reports.isDeliveryUncertain, true), matchRevisedReports(surroundingPeriod), reportCondition),
     }),
     queuedReportIds: [],
     olderTrips: null,
@@ -61,7 +76,7 @@ async function readSource(
 }
 
 export async function readPeriodSource(executor: Executor, session: Session, period: Period): Promise<ReportSource> {
-  const source = await readSource(executor, session, matchPeriod(period));
+  const source = await readSource(executor, session, period);
   return { ...source, olderTrips: await findOlderTrips(executor, session.userId, period) };
 }
 
@@ -70,7 +85,8 @@ export function readReportSource(executor: Executor, session: Session, report: R
   return readSource(
     executor,
     session,
-    or(matchPeriod(getReportPeriod(report)), matchIds(trips.id, report.tripIds), eq(trips.reportId, originalId)),
+    getReportPeriod(report),
+    or(matchIds(trips.id, report.tripIds), eq(trips.reportId, originalId)),
     or(matchIds(reports.id, [report.id, originalId]), eq(reports.originalReportId, originalId)),
   );
 }

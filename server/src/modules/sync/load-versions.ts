@@ -1,6 +1,6 @@
-import { RECORD_KINDS, type RecordKey, type RecordKind, tagRecords } from '@veilogg/domain/records';
+import { getOriginTripId, RECORD_KINDS, type RecordKey, type RecordKind, tagRecords } from '@veilogg/domain/records';
 import { getRecordKey, listReferences, type Mutation, type RecordVersion, selectRecords } from '@veilogg/domain/sync';
-import { isNull } from 'drizzle-orm';
+import { arrayOverlaps, isNull } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { listRecords, listRecordsByIds, listTombstones, listTripChildren, matchIds } from '../records/record.queries';
 import { tombstones } from '../records/tombstone.tables';
@@ -22,8 +22,8 @@ function listNamedKeys(mutation: Mutation): RecordKey[] {
   if (mutation.operation !== 'upsert') return keys;
   keys.push(...listReferences(mutation));
   if (mutation.kind !== 'trip') return keys;
-  const { splitFromTripId, reportId } = mutation.record;
-  return [...keys, ...createKeys('trip', [splitFromTripId]), ...createKeys('report', [reportId])];
+  const trip = mutation.record;
+  return [...keys, ...createKeys('trip', [getOriginTripId(trip)]), ...createKeys('report', [trip.reportId])];
 }
 
 /** Lists the ids of `kind` that the versions that are already loaded belong to. */
@@ -33,23 +33,34 @@ function listParentIds(kind: RecordKind, versions: RecordVersion[]): string[] {
   return [...selectRecords(versions, 'expense'), ...selectRecords(versions, 'suggestion')].map((child) => child.tripId);
 }
 
-/** Loads the agreed rates, the children of deleted trips, and the trips that a change of rates can reprice. */
-async function loadUnnamedVersions(
+/** Loads the children of the deleted trips among `deletedKeys`, and the merged trips that replace those trips. */
+async function loadDeletedTripRelatives(
+  executor: Executor,
+  userId: string,
+  deletedKeys: RecordKey[],
+): Promise<RecordVersion[]> {
+  const tripIds = deletedKeys.filter((key) => key.kind === 'trip').map((key) => key.id);
+  if (tripIds.length === 0) return [];
+  const where = arrayOverlaps(trips.mergedTripIds, tripIds);
+  return [
+    ...tagRecords('trip', await listRecords(executor, userId, 'trip', { where })),
+    ...tagRecords('expense', await listTripChildren(executor, userId, 'expense', tripIds)),
+    ...tagRecords('suggestion', await listTripChildren(executor, userId, 'suggestion', tripIds)),
+  ];
+}
+
+/** Loads the agreed rates, and the trips that a change of them can reprice. */
+async function loadPricingVersions(
   executor: Executor,
   userId: string,
   mutations: Mutation[],
 ): Promise<RecordVersion[]> {
-  const deletedTripIds = mutations.flatMap((mutation) =>
-    mutation.operation === 'delete' && mutation.kind === 'trip' ? [mutation.id] : [],
-  );
   const hasRateChange = mutations.some((mutation) => mutation.kind === 'agreedRate');
   const unclaimedTrips = hasRateChange
     ? await listRecords(executor, userId, 'trip', { where: isNull(trips.reportId) })
     : [];
   return [
     ...tagRecords('agreedRate', await listRecords(executor, userId, 'agreedRate')),
-    ...tagRecords('expense', await listTripChildren(executor, userId, 'expense', deletedTripIds)),
-    ...tagRecords('suggestion', await listTripChildren(executor, userId, 'suggestion', deletedTripIds)),
     ...tagRecords('trip', unclaimedTrips),
   ];
 }
@@ -61,12 +72,18 @@ export async function loadVersions(
   mutations: Mutation[],
 ): Promise<RecordVersion[]> {
   const namedKeys = mutations.flatMap(listNamedKeys);
-  let versions = await loadUnnamedVersions(executor, userId, mutations);
+  const allNamedIds = [...new Set(namedKeys.map((key) => key.id))];
+  const namedTombstones = await listTombstones(executor, userId, matchIds(tombstones.id, allNamedIds));
+  const deletions = mutations.filter((mutation) => mutation.operation === 'delete');
+  let versions = [
+    ...namedTombstones,
+    ...(await loadDeletedTripRelatives(executor, userId, [...namedTombstones, ...deletions])),
+    ...(await loadPricingVersions(executor, userId, mutations)),
+  ];
   for (const kind of READ_ORDER) {
     const namedIds = namedKeys.filter((key) => key.kind === kind).map((key) => key.id);
     const ids = [...new Set([...namedIds, ...listParentIds(kind, versions)])];
     versions = versions.concat(tagRecords(kind, await listRecordsByIds(executor, userId, kind, ids)));
   }
-  const allNamedIds = [...new Set(namedKeys.map((key) => key.id))];
-  return versions.concat(await listTombstones(executor, userId, matchIds(tombstones.id, allNamedIds)));
+  return versions;
 }

@@ -1,24 +1,45 @@
-import { toInstant } from '@veilogg/domain/format';
+import { MINUTE_MS, toInstant } from '@veilogg/domain/format';
 import { RECORD_KINDS, tagRecords } from '@veilogg/domain/records';
 import { type PullPage, type RecordVersion, SYNC_LIMITS } from '@veilogg/domain/sync';
 import { between, eq, sql } from 'drizzle-orm';
-import { type Database, type Executor, runSnapshotRead } from '../../database/connection';
-import { users } from '../auth/auth.tables';
+import type { AppContext } from '../../context';
+import { type Executor, runSnapshotRead } from '../../database/connection';
+import { ProblemError } from '../../http/problem';
+import { consumeRateLimit, type RateLimit } from '../../rate-limits/rate-limit';
+import { type User, users } from '../auth/auth.tables';
+import { createAccountDeletedProblem } from '../auth/deleted-accounts';
 import { listRates } from '../rates/rate.queries';
 import { RECORD_TABLES } from '../records/record-tables';
 import { listRecords, listTombstones } from '../records/record.queries';
 import { tombstones } from '../records/tombstone.tables';
 
-type ChangePage = Pick<PullPage, 'changes' | 'cursor' | 'remainingCount'>;
+type ChangePage = Pick<PullPage, 'changes' | 'remainingCount'> & { lastNumber: number };
+type SyncPosition = Pick<User, 'syncEpoch' | 'changeCounter'>;
 
 /** PostgreSQL's bigint arrives as a string. `totalCount` counts the changes of this page and all later ones. */
 type PageEntry = { source: string; changeNumber: string; totalCount: string };
 
+/** A pull with nothing new is not counted, because counting would cost more than answering. */
+export const PULL_LIMIT: RateLimit = { name: 'pulls_per_account', maxCount: 3000, windowMs: 15 * MINUTE_MS };
+
 const CHANGE_SOURCES = Object.entries({ ...RECORD_TABLES, tombstone: tombstones });
 
-async function getChangeCounter(executor: Executor, userId: string): Promise<number> {
-  const [user] = await executor.select({ changeCounter: users.changeCounter }).from(users).where(eq(users.id, userId));
-  return user?.changeCounter ?? 0;
+async function getSyncPosition(executor: Executor, userId: string): Promise<SyncPosition> {
+  const [position] = await executor
+    .select({ syncEpoch: users.syncEpoch, changeCounter: users.changeCounter })
+    .from(users)
+    .where(eq(users.id, userId));
+  if (!position) throw createAccountDeletedProblem();
+  return position;
+}
+
+/** Returns the change number of `cursor`, which is `EPOCH_NUMBER`. */
+function parseCursor(cursor: string, { syncEpoch, changeCounter }: SyncPosition): number {
+  const [epoch, changeNumber] = cursor.split('_');
+  if (epoch !== syncEpoch || Number(changeNumber) > changeCounter) {
+    throw new ProblemError(410, 'cursor_expired', 'The cursor in since was issued before a backup was restored.');
+  }
+  return Number(changeNumber);
 }
 
 /** Finds the first changes after `since` across all tables, from their indexes. */
@@ -37,30 +58,31 @@ async function listPageEntries(executor: Executor, userId: string, since: number
 
 async function readChangePage(snapshot: Executor, userId: string, since: number): Promise<ChangePage> {
   const entries = await listPageEntries(snapshot, userId, since);
-  const { changeNumber: cursor = String(since), totalCount = 0 } = entries.at(-1) ?? {};
+  const { changeNumber = since, totalCount = 0 } = entries.at(-1) ?? {};
+  const lastNumber = Number(changeNumber);
   const sources = new Set(entries.map((entry) => entry.source));
 
   const changes: RecordVersion[] = [];
   for (const kind of RECORD_KINDS.filter((candidate) => sources.has(candidate))) {
-    const where = between(RECORD_TABLES[kind].changeNumber, since + 1, Number(cursor));
+    const where = between(RECORD_TABLES[kind].changeNumber, since + 1, lastNumber);
     changes.push(...tagRecords(kind, await listRecords(snapshot, userId, kind, { where })));
   }
   if (sources.has('tombstone')) {
-    changes.push(
-      ...(await listTombstones(snapshot, userId, between(tombstones.changeNumber, since + 1, Number(cursor)))),
-    );
+    changes.push(...(await listTombstones(snapshot, userId, between(tombstones.changeNumber, since + 1, lastNumber))));
   }
-  return { changes, cursor, remainingCount: Number(totalCount) - entries.length };
+  return { changes, lastNumber, remainingCount: Number(totalCount) - entries.length };
 }
 
-export async function pullChanges(database: Database, userId: string, since: number): Promise<PullPage> {
-  const [changeCounter, rates] = await Promise.all([getChangeCounter(database, userId), listRates(database)]);
-  let page: ChangePage = { changes: [], cursor: String(since), remainingCount: 0 };
-  if (since !== changeCounter) {
-    // A cursor beyond the counter was issued before a backup was restored, so that client starts again.
-    page = await runSnapshotRead(database, (snapshot) =>
-      readChangePage(snapshot, userId, since < changeCounter ? since : 0),
-    );
+export async function pullChanges(context: AppContext, userId: string, cursor: string | undefined): Promise<PullPage> {
+  const { database } = context;
+  const [position, rates] = await Promise.all([getSyncPosition(database, userId), listRates(database)]);
+  const since = cursor ? parseCursor(cursor, position) : 0;
+  let page: ChangePage = { changes: [], lastNumber: since, remainingCount: 0 };
+  if (since < position.changeCounter) {
+    await consumeRateLimit(context, PULL_LIMIT, userId);
+    page = await runSnapshotRead(database, (snapshot) => readChangePage(snapshot, userId, since));
   }
-  return { ...page, rates, serverTime: toInstant(Date.now()) };
+  const { changes, lastNumber, remainingCount } = page;
+  const serverTime = toInstant(Date.now());
+  return { changes, cursor: `${position.syncEpoch}_${lastNumber}`, remainingCount, rates, serverTime };
 }

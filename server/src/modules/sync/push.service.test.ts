@@ -68,7 +68,8 @@ it("purges a deleted trip's track and receipts", async () => {
 
 it('purges the points of a replaced track', async () => {
   const { account, trip } = await createFullAccount(server);
-  await account.seed({ upserts: tagRecords('trip', [{ ...trip, trackVersion: createTestId(), updatedAt }]) });
+  const trimmedTrip = { ...trip, gpsDistanceKm: 4, distanceKm: 4, trackVersion: createTestId(), updatedAt };
+  await account.seed({ upserts: tagRecords('trip', [trimmedTrip]) });
   expect(await server.context.database.$count(tracks, eq(tracks.userId, account.userId))).toBe(0);
 });
 

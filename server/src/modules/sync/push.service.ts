@@ -3,7 +3,7 @@ import type { Instant } from '@veilogg/domain/records';
 import { applyMutations, type Mutation, type PushResponse, type PushResult, selectRecords } from '@veilogg/domain/sync';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/connection';
-import { listReplacedTracks, recordReplacedTracks } from '../files/file.queries';
+import { deleteReplacedTracks } from '../files/file.queries';
 import { listRates } from '../rates/rate.queries';
 import { matchIds } from '../records/record.queries';
 import { withAccountLock, writeVersions } from '../records/write-records';
@@ -36,18 +36,17 @@ async function recordStoredMutations(
 export function pushMutations(database: Database, userId: string, mutations: Mutation[]): Promise<PushResponse> {
   return withAccountLock(database, userId, async (transaction) => {
     const versions = await loadVersions(transaction, userId, mutations);
-    const tripIds = selectRecords(versions, 'trip').map((trip) => trip.id);
     const account = {
       userId,
       versions,
-      replacedTracks: await listReplacedTracks(transaction, userId, tripIds),
       rates: await listRates(transaction),
       storedMutationIds: await findStoredMutationIds(transaction, userId, mutations),
     };
     const now = toInstant(Date.now());
-    const { results, changes, replacedTracks } = applyMutations(mutations, account, now);
+    const { results, changes } = applyMutations(mutations, account, now);
     await writeVersions(transaction, userId, changes);
-    await recordReplacedTracks(transaction, userId, replacedTracks);
+    const storedTripIds = selectRecords(versions, 'trip').map((trip) => trip.id);
+    await deleteReplacedTracks(transaction, userId, storedTripIds);
     await recordStoredMutations(transaction, userId, results, now);
     return { results, serverTime: toInstant(Date.now()) };
   });

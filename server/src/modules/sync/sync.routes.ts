@@ -36,6 +36,7 @@ export const syncRoutes: Route[] = [
     access: 'verified',
     query: pullQuerySchema,
     response: pullPageSchema,
-    handle: ({ context, session, query }) => pullChanges(context.database, session.userId, Number(query.since ?? 0)),
+    problems: { 410: ['cursor_expired'], 429: ['rate_limited'] },
+    handle: ({ context, session, query }) => pullChanges(context, session.userId, query.since),
   }),
 ];

@@ -100,7 +100,7 @@ export const pushResponseSchema = z
 export const pullQuerySchema = z.object({
   since: z
     .string()
-    .regex(/^\d{0,15}$/, 'Expected the cursor of an earlier pull')
+    .regex(/^([\da-f-]{36}_\d{1,15})?$/, 'Expected the cursor of an earlier pull')
     .optional(),
 });
 

@@ -9,13 +9,11 @@ import type { Account } from '../../../session/account.types';
 import { queuedDeliveries } from '../report.tables';
 import { ReportError } from './report-error';
 import { loadReportFile, loadReportFiles } from './report-file.service';
-import { listQueuedReportIds } from './report.queries';
+import { enqueueDelivery, listQueuedReportIds } from './report.queries';
 
 /** Records that the recipient has the report. The next sync tells the server. */
 export async function queueDelivery(account: Account, report: Report): Promise<void> {
-  await account.database.write(async (transaction) => {
-    await transaction.insert(queuedDeliveries).values({ reportId: report.id }).onConflictDoNothing();
-  });
+  await account.database.write((transaction) => enqueueDelivery(transaction, report.id));
   refreshQueries(account);
   account.sync.request();
 }

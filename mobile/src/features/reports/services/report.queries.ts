@@ -4,6 +4,7 @@ import {
   getOriginalId,
   getReportPeriod,
   getReportState,
+  getSurroundingPeriod,
   isReportPending,
   type OlderTrips,
   type ReportSource,
@@ -28,16 +29,16 @@ function matchPeriod(period: Period): SQL | undefined {
   return and(gte(trips.startedAt, start), lt(trips.startedAt, end));
 }
 
-function matchReportTrips(report: Report): SQL | undefined {
-  return or(
-    matchPeriod(getReportPeriod(report)),
-    isInList(trips.id, report.tripIds),
-    eq(trips.reportId, getOriginalId(report)),
-  );
+export async function enqueueDelivery(transaction: Database, reportId: string): Promise<void> {
+  await transaction.insert(queuedDeliveries).values({ reportId }).onConflictDoNothing();
 }
 
+/** Returns the earliest delivery first. */
 export async function listQueuedReportIds(database: Database): Promise<string[]> {
-  const rows = await database.select().from(queuedDeliveries);
+  const rows = await database
+    .select()
+    .from(queuedDeliveries)
+    .orderBy(sql`rowid`);
   return rows.map((row) => row.reportId);
 }
 
@@ -83,17 +84,27 @@ async function readReports(database: Database, isRelatedReport?: (header: Report
   return listRecords(database, 'report', isInList(reports.id, reportIds));
 }
 
-interface SourceFilter {
-  tripCondition: SQL | undefined;
-  isRelatedReport?: (header: ReportHeader) => boolean;
+function isRevisedWithin(header: ReportHeader, { from, to }: Period): boolean {
+  const isRevised = header.isChangedAfterSending || header.kind === 'correction';
+  return isRevised && header.periodFrom <= to && from <= header.periodTo;
+}
+
+function matchReportTrips(report: Report): SQL | undefined {
+  return or(isInList(trips.id, report.tripIds), eq(trips.reportId, getOriginalId(report)));
 }
 
 async function readSource(
   database: Database,
   { userId, email }: UserIdentity,
-  { tripCondition, isRelatedReport }: SourceFilter,
+  period: Period,
+  report?: Report,
 ): Promise<ReportSource> {
-  const aggregates = await listTripAggregates(database, tripCondition);
+  const surroundingPeriod = getSurroundingPeriod(period);
+  const originalId = report && getOriginalId(report);
+  const aggregates = await listTripAggregates(
+    database,
+    or(matchPeriod(surroundingPeriod), report && matchReportTrips(report)),
+  );
   return {
     email,
     profile: await findRecord(database, 'profile', userId),
@@ -104,14 +115,20 @@ async function readSource(
     trips: aggregates.map((aggregate) => aggregate.trip),
     expenses: aggregates.flatMap((aggregate) => aggregate.expenses),
     suggestions: aggregates.flatMap((aggregate) => aggregate.suggestions),
-    reports: await readReports(database, isRelatedReport),
+    reports: await readReports(
+      database,
+      (header) =>
+        isRevisedWithin(header, surroundingPeriod) ||
+        header.id === originalId ||
+        header.originalReportId === originalId,
+    ),
     queuedReportIds: await listQueuedReportIds(database),
     olderTrips: null,
   };
 }
 
 export async function readPeriodSource(database: Database, user: UserIdentity, period: Period): Promise<ReportSource> {
-  const source = await readSource(database, user, { tripCondition: matchPeriod(period) });
+  const source = await readSource(database, user, period);
   return { ...source, olderTrips: await findOlderTrips(database, period) };
 }
 
@@ -122,10 +139,6 @@ export async function findReportDetail(
 ): Promise<ReportDetail | null> {
   const report = await findRecord(database, 'report', reportId);
   if (!report) return null;
-  const originalId = getOriginalId(report);
-  const source = await readSource(database, user, {
-    tripCondition: matchReportTrips(report),
-    isRelatedReport: (header) => header.id === originalId || header.originalReportId === originalId,
-  });
+  const source = await readSource(database, user, getReportPeriod(report), report);
   return { report, state: getReportState(report, source.queuedReportIds), source };
 }

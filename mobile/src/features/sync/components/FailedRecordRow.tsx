@@ -3,8 +3,10 @@ import { formatDate, toOsloDate } from '@veilogg/domain/format';
 import type { TaggedRecord } from '@veilogg/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ui';
+import { View } from 'react-native';
+import { Button, ListRow } from '../../../components/ui';
 import type { StackNavigation } from '../../../navigation/navigation.types';
+import { useRevertEdit } from '../hooks/use-revert-edit';
 import type { FailedRecord } from '../services/queue-summary.queries';
 
 function getRecordName({ kind, record }: TaggedRecord): string {
@@ -60,12 +62,23 @@ function getReasonKey({ type, errorCode }: FailedRecord): 'tooLarge' | 'fileRefu
 export function FailedRecordRow({ failedRecord }: { failedRecord: FailedRecord }): ReactElement {
   const { t } = useTranslation('sync');
   const navigation = useNavigation<StackNavigation>();
-  const { kind, version } = failedRecord;
+  const revertEdit = useRevertEdit();
+  const { recordKey, kind, version, isRevertible } = failedRecord;
   return (
-    <ListRow
-      title={`${t(`kinds.${kind}`)}: ${version ? getRecordName(version) : t('failed.deletion')}`}
-      subtitle={t(`failed.reasons.${getReasonKey(failedRecord)}`)}
-      onPress={version && (() => openEditor(navigation, version))}
-    />
+    <View>
+      <ListRow
+        title={`${t(`kinds.${kind}`)}: ${version ? getRecordName(version) : t('failed.deletion')}`}
+        subtitle={t(`failed.reasons.${getReasonKey(failedRecord)}`)}
+        onPress={version && (() => openEditor(navigation, version))}
+      />
+      {isRevertible && (
+        <Button
+          variant="destructiveText"
+          icon="arrow-undo-outline"
+          label={t('revert.action')}
+          onPress={() => revertEdit(recordKey)}
+        />
+      )}
+    </View>
   );
 }

@@ -29,6 +29,11 @@ export const en = {
       fileRefused: 'The server did not accept its route or receipt.',
     },
   },
+  revert: {
+    action: 'Undo the change',
+    title: 'Undo the change?',
+    message: 'The version that was last synced comes back, and what you have changed since is lost.',
+  },
   kinds: {
     profile: 'Profile',
     vehicle: 'Vehicle',

@@ -31,6 +31,11 @@ export const nb: typeof en = {
       fileRefused: 'Serveren godtok ikke ruten eller kvitteringen.',
     },
   },
+  revert: {
+    action: 'Angre endringen',
+    title: 'Angre endringen?',
+    message: 'Du får tilbake versjonen som sist ble synkronisert, og det du har endret siden, går tapt.',
+  },
   kinds: {
     profile: 'Profil',
     vehicle: 'Kjøretøy',

@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { tagRecords } from '@veilogg/domain/records';
 import { buildTrip } from '@veilogg/domain/test/builders';
 import { dropRequest, respondWithProblem } from '../../../../../dev/fakes/faulty-backend';
-import { fillField, openTab, pressButton } from '../../../../test/support/actions';
+import { fillField, openTab, pressButton, pressDialogButton } from '../../../../test/support/actions';
 import { renderApp, renderScreens } from '../../../../test/support/render-app';
 import { interruptRestore, saveTrips } from '../../../../test/support/sync-actions';
+import { listRecords } from '../../../database/record.queries';
 
 async function openSyncStatus() {
   await openTab('Settings');
@@ -31,6 +32,30 @@ describe('a rejected trip', () => {
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
     expect(phone.serverAccount.listRecords('trip')).toMatchObject([{ purpose: 'Kurs' }]);
+  });
+
+  it("is reverted to the server's latest version", async () => {
+    const trip = buildTrip();
+    const phone = await renderApp({ records: { trip: [trip] } });
+    await saveTrips(phone, { ...buildInvalidTrip(), id: trip.id });
+    phone.serverAccount.writeVersions(tagRecords('trip', [{ ...trip, purpose: 'Kurs' }]));
+    await phone.account.sync.run();
+    await openSyncStatus();
+
+    await pressButton('Undo the change');
+    await pressDialogButton('Undo the change');
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+    const trips = await phone.account.database.read((database) => listRecords(database, 'trip'));
+    expect(trips).toMatchObject([{ purpose: 'Kurs' }]);
+  });
+
+  it('cannot be reverted if it is on this phone only', async () => {
+    await saveTrips(await renderApp(), buildInvalidTrip());
+    await openSyncStatus();
+
+    await screen.findByText('Not synced');
+    expect(screen.queryByText('Undo the change')).toBeNull();
   });
 
   it('syncs on Retry once the server accepts it', async () => {

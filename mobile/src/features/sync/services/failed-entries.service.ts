@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { ApiError } from '../../../api/api-error';
 import { refreshQueries } from '../../../database/refresh-queries';
+import { storeServerVersions } from '../../../database/server-versions';
 import { syncQueue } from '../../../database/sync.tables';
 import type { Account } from '../../../session/account.types';
 
@@ -34,5 +35,23 @@ export async function markEntryAsFailed(account: Account, entryId: string, error
 export async function retryFailedEntries(account: Account): Promise<void> {
   await account.database.write((transaction) => transaction.update(syncQueue).set({ errorCode: null }));
   refreshQueries(account, ['sync']);
+  account.sync.request();
+}
+
+/** Replaces a failed edit with the server's version of the record. Does nothing if the server has none. */
+export async function revertFailedEdit(account: Account, recordKey: string): Promise<void> {
+  const isRevertible = and(
+    eq(syncQueue.type, 'edit'),
+    isNotNull(syncQueue.errorCode),
+    isNotNull(syncQueue.serverVersion),
+  );
+  await account.database.write(async (transaction) => {
+    const [entry] = await transaction
+      .delete(syncQueue)
+      .where(and(eq(syncQueue.recordKey, recordKey), isRevertible))
+      .returning();
+    if (entry?.serverVersion) await storeServerVersions(transaction, [entry.serverVersion]);
+  });
+  refreshQueries(account);
   account.sync.request();
 }

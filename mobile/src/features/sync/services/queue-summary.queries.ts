@@ -8,6 +8,8 @@ import { listVersions } from '../../../database/version.queries';
 export interface FailedRecord extends Pick<QueueEntry, 'recordKey' | 'kind' | 'type' | 'errorCode'> {
   /** Undefined if the failed change is a deletion. */
   version: TaggedRecord | undefined;
+  /** True for an edit of a record that the server has an earlier version of. */
+  isRevertible: boolean;
 }
 
 export interface QueueSummary {
@@ -24,9 +26,17 @@ async function listFailedRecords(database: Database): Promise<FailedRecord[]> {
   const versionsByKey = new Map(versions.map((version) => [formatVersionKey(version), version]));
 
   const recordsByKey = new Map<string, FailedRecord>();
-  for (const { recordKey, kind, type, errorCode } of entries) {
+  for (const { recordKey, kind, type, errorCode, serverVersion } of entries) {
     if (recordsByKey.has(recordKey)) continue;
-    recordsByKey.set(recordKey, { recordKey, kind, type, errorCode, version: versionsByKey.get(recordKey) });
+    const isRevertible = type === 'edit' && serverVersion !== null;
+    recordsByKey.set(recordKey, {
+      recordKey,
+      kind,
+      type,
+      errorCode,
+      isRevertible,
+      version: versionsByKey.get(recordKey),
+    });
   }
   return [...recordsByKey.values()];
 }

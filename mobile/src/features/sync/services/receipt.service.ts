@@ -1,5 +1,7 @@
+import { notInArray } from 'drizzle-orm';
 import { findRecord } from '../../../database/record.queries';
-import { obsoleteReceipts } from '../../../database/sync.tables';
+import { expenses } from '../../../database/record.tables';
+import { replacedReceipts } from '../../../database/sync.tables';
 import { getReceiptPath } from '../../../session/account-paths';
 import type { Account } from '../../../session/account.types';
 
@@ -32,9 +34,11 @@ export async function uploadReceipt(account: Account, expenseId: string): Promis
   });
 }
 
+/** Deletes the files of deleted expenses. The transaction that deletes an expense cannot, since it may roll back. */
 export function deleteObsoleteReceipts(account: Account): Promise<void> {
   return account.database.write(async (transaction) => {
-    for (const { receiptUri } of await transaction.delete(obsoleteReceipts).returning()) {
+    const isObsolete = notInArray(replacedReceipts.expenseId, transaction.select({ id: expenses.id }).from(expenses));
+    for (const { receiptUri } of await transaction.delete(replacedReceipts).where(isObsolete).returning()) {
       account.services.files.deleteFile(getReceiptPath(account, receiptUri));
     }
   });

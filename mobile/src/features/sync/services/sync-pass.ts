@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../../../api/api-error';
 import type { Account } from '../../../session/account.types';
 import { pushQueuedDeliveries } from '../../reports/services/delivery.service';
 import { syncTollPoints } from '../../suggestions/services/toll-point-sync.service';
@@ -5,6 +6,7 @@ import { geocodeTrips } from './geocoding.service';
 import { pullChanges } from './pull.service';
 import { pushQueue } from './push.service';
 import { deleteObsoleteReceipts } from './receipt.service';
+import { enqueueAllLocalData } from './resend.service';
 import { uploadFiles } from './upload.service';
 
 /** Reloads each track and receipt that a screen could not show while the phone was offline. */
@@ -13,7 +15,7 @@ function retryFailedDownloads({ queryClient }: Account): void {
 }
 
 /** A failed push or pull ends the pass. Any other failed step fails the pass after the remaining steps have run. */
-export async function runSyncPass(account: Account, renewToken: () => Promise<void>): Promise<void> {
+async function runSyncSteps(account: Account, renewToken: () => Promise<void>): Promise<void> {
   const errors: unknown[] = [];
   function deferError(error: unknown): void {
     errors.push(error);
@@ -31,4 +33,14 @@ export async function runSyncPass(account: Account, renewToken: () => Promise<vo
   await syncTollPoints(account).catch(deferError);
   await renewToken().catch(deferError);
   if (errors.length > 0) throw errors[0];
+}
+
+export async function runSyncPass(account: Account, renewToken: () => Promise<void>): Promise<void> {
+  try {
+    await runSyncSteps(account, renewToken);
+  } catch (error) {
+    if (!hasErrorCode(error, 'cursor_expired')) throw error;
+    await enqueueAllLocalData(account);
+    await runSyncSteps(account, renewToken);
+  }
 }

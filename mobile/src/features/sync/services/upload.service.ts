@@ -2,7 +2,7 @@ import { and, eq, isNull, notInArray } from 'drizzle-orm';
 import { hasErrorCode } from '../../../api/api-error';
 import type { Database } from '../../../database/database';
 import { refreshQueries } from '../../../database/refresh-queries';
-import { dequeueEntries } from '../../../database/sync-queue.queries';
+import { dequeueEntries, moveEntryToEnd } from '../../../database/sync-queue.queries';
 import { type QueueEntry, syncQueue } from '../../../database/sync.tables';
 import type { Account } from '../../../session/account.types';
 import { getRefusalCode, isContentRefusal, markEntryAsFailed } from './failed-entries.service';
@@ -25,7 +25,11 @@ async function uploadFile(account: Account, { entryId, kind, recordId }: QueueEn
   } catch (error) {
     if (isContentRefusal(error)) return markEntryAsFailed(account, entryId, getRefusalCode(error));
     // `not_found` means that another device has deleted the record.
-    if (!hasErrorCode(error, 'not_found')) throw error;
+    if (!hasErrorCode(error, 'not_found')) {
+      // The next pass tries the other files first, since this one may be too large for the signal.
+      await account.database.write((transaction) => moveEntryToEnd(transaction, entryId));
+      throw error;
+    }
   }
   await account.database.write((transaction) => dequeueEntries(transaction, [entryId]));
   refreshQueries(account, ['sync']);

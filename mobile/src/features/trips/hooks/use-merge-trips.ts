@@ -33,8 +33,7 @@ export function useMergeTrips(onMerged: (tripId: string) => void): UseMutationRe
       confirmLabel: t('merge.confirm'),
     });
     if (!isConfirmed) return;
-    await saveMergedTrips(account, first, second);
-    onMerged(mergedTrip.id);
+    onMerged(await saveMergedTrips(account, first, second));
     showToast({ message: t('merge.done') });
   }
 

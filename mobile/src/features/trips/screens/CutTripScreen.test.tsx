@@ -99,8 +99,9 @@ describe('Merge', () => {
     await screen.findByDisplayValue('15.0');
     await phone.account.sync.run();
 
-    expect(phone.serverAccount.listRecords('trip')).toMatchObject([{ id: recorded.trip.id, distanceKm: 15 }]);
-    expect(phone.serverAccount.listRecords('expense')).toMatchObject([{ tripId: recorded.trip.id }]);
+    const trips = phone.serverAccount.listRecords('trip');
+    expect(trips).toMatchObject([{ distanceKm: 15 }]);
+    expect(phone.serverAccount.listRecords('expense')).toMatchObject([{ tripId: trips[0]?.id }]);
   });
 
   it('refuses to join a reported trip with an unclaimed one', async () => {

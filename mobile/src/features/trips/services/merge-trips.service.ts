@@ -8,8 +8,9 @@ import { loadTrack } from '../../sync/services/track.service';
 import { findStoredMergeBlocker } from './claim.queries';
 import { getTripWithSameTrack } from './trip.queries';
 
-/** Rejects with an `ApiError` if a track is neither on this phone nor downloadable. */
-export async function saveMergedTrips(account: Account, firstTrip: Trip, secondTrip: Trip): Promise<void> {
+/** Returns the merged trip's id. Rejects with an `ApiError` if a track is neither on this phone nor downloadable. */
+export async function saveMergedTrips(account: Account, firstTrip: Trip, secondTrip: Trip): Promise<string> {
+  const tripId = createUuid();
   const [firstPoints, secondPoints] = await Promise.all([
     loadTrack(account, firstTrip),
     loadTrack(account, secondTrip),
@@ -19,6 +20,7 @@ export async function saveMergedTrips(account: Account, firstTrip: Trip, secondT
     const second = { ...(await getTripWithSameTrack(transaction, secondTrip)), points: secondPoints };
     const blocker = await findStoredMergeBlocker(transaction, first.trip, second.trip);
     if (blocker) throw new Error(`Trips ${firstTrip.id} and ${secondTrip.id} cannot be merged: ${blocker}.`);
-    return mergeTrips({ first, second, rateTables: await getRateTables(transaction), createId: createUuid });
+    return mergeTrips({ tripId, first, second, rateTables: await getRateTables(transaction), createId: createUuid });
   });
+  return tripId;
 }

@@ -75,12 +75,19 @@ CREATE TABLE `vehicles` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `confirmed_deletions` (
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`kind`, `id`)
+);
+--> statement-breakpoint
 CREATE TABLE `geocoding_queue` (
 	`trip_id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `obsolete_receipts` (
-	`receipt_uri` text PRIMARY KEY NOT NULL
+CREATE TABLE `replaced_receipts` (
+	`receipt_uri` text PRIMARY KEY NOT NULL,
+	`expense_id` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `rollback_versions` (
@@ -96,6 +103,7 @@ CREATE TABLE `sync_queue` (
 	`kind` text NOT NULL,
 	`record_id` text NOT NULL,
 	`mutation` text,
+	`server_version` text,
 	`error_code` text
 );
 --> statement-breakpoint
