@@ -1,11 +1,14 @@
 import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { renderReportHtml } from '@veilogg/domain/reports';
 import { buildClaim } from '@veilogg/domain/test/report-builders';
 import { buildLongFieldCorrection, buildLongFieldSource } from '@veilogg/domain/test/sample-reports';
 import type { Browser } from 'playwright-core';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { extractPageTexts } from '../../../test/report-account';
 import { createTestEnvironment } from '../../../test/test-server';
 import { loadConfig } from '../../config';
@@ -70,6 +73,17 @@ describe.each([
     await page.addStyleTag({ content: `p { letter-spacing: ${letterSpacing}; }` });
 
     expect(await page.evaluate(LIST_OVERFLOWING_LINES)).toEqual([]);
+  });
+});
+
+describe('launchChromium', () => {
+  it('names CHROMIUM_SANDBOX when the sandbox cannot start', async () => {
+    const directory = await mkdtemp(join(tmpdir(), 'veilogg-'));
+    onTestFinished(() => rm(directory, { recursive: true }));
+    const executablePath = join(directory, 'chromium');
+    await writeFile(executablePath, '#!/bin/sh\necho "No usable sandbox!" >&2\nexit 1\n', { mode: 0o755 });
+
+    await expect(launchChromium(executablePath, true)).rejects.toThrow('set CHROMIUM_SANDBOX=false');
   });
 });
 
