@@ -52,7 +52,14 @@ export function buildDemoAccount({
       },
       {
         kind: 'vehicle',
-        record: { id: vehicleId, updatedAt, regNo: 'AB12345', label: 'Stasjonsvogn', isDefault: true },
+        record: {
+          id: vehicleId,
+          updatedAt,
+          regNo: 'AB12345',
+          label: 'Stasjonsvogn',
+          isDefault: true,
+          isArchived: false,
+        },
       },
       {
         kind: 'recipient',

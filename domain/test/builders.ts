@@ -103,7 +103,7 @@ export function buildFavourite(overrides: Partial<Favourite> = {}): Favourite {
 }
 
 export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
-  return { ...buildSyncedRecord(), regNo: 'AB12345', label: '', isDefault: true, ...overrides };
+  return { ...buildSyncedRecord(), regNo: 'AB12345', label: '', isDefault: true, isArchived: false, ...overrides };
 }
 
 export function buildRecipient(overrides: Partial<Recipient> = {}): Recipient {

@@ -13,6 +13,8 @@ export interface Vehicle extends SyncedRecord {
   regNo: string;
   label: string;
   isDefault: boolean;
+  /** True after the driver deletes the vehicle. The record stays, so that its trips keep their registration number. */
+  isArchived: boolean;
 }
 
 export const RECIPIENT_KINDS = ['employer', 'accountant'] as const;

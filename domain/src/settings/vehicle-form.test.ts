@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { buildVehicle } from '../../test/builders';
 import { tagRecords } from '../records';
-import { applyVehicleForm, deleteVehicle, findDefaultVehicle, saveVehicle } from './vehicle-form';
+import { applyVehicleForm, deleteVehicle, findDefaultVehicle, listVehicleChoices, saveVehicle } from './vehicle-form';
 
 const defaultVehicle = buildVehicle({ regNo: 'EL12345', isDefault: true });
 const otherVehicle = buildVehicle({ regNo: 'AB12345', isDefault: false });
+const archivedVehicle = buildVehicle({ regNo: 'AA11111', isDefault: false, isArchived: true });
 
 describe('applyVehicleForm', () => {
   it('normalises the registration number', () => {
@@ -21,7 +22,21 @@ describe('applyVehicleForm', () => {
   });
 });
 
+describe('listVehicleChoices', () => {
+  it('omits an archived vehicle', () => {
+    expect(listVehicleChoices([archivedVehicle, defaultVehicle])).toEqual([defaultVehicle]);
+  });
+
+  it('includes an archived vehicle that is selected', () => {
+    expect(listVehicleChoices([archivedVehicle], archivedVehicle.id)).toEqual([archivedVehicle]);
+  });
+});
+
 describe('findDefaultVehicle', () => {
+  it('does not return an archived vehicle', () => {
+    expect(findDefaultVehicle([archivedVehicle])).toBeUndefined();
+  });
+
   it('returns the marked vehicle', () => {
     expect(findDefaultVehicle([otherVehicle, defaultVehicle])).toBe(defaultVehicle);
   });
@@ -35,8 +50,8 @@ describe('saveVehicle', () => {
   const promotedVehicle = { ...otherVehicle, isDefault: true };
   const demotedVehicle = { ...defaultVehicle, isDefault: false };
 
-  it('makes the only vehicle the default', () => {
-    expect(saveVehicle(otherVehicle, []).upserts).toEqual(tagRecords('vehicle', [promotedVehicle]));
+  it('makes the only unarchived vehicle the default', () => {
+    expect(saveVehicle(otherVehicle, [archivedVehicle]).upserts).toEqual(tagRecords('vehicle', [promotedVehicle]));
   });
 
   it('does not write the default vehicle when another is added', () => {
@@ -57,10 +72,12 @@ describe('saveVehicle', () => {
 });
 
 describe('deleteVehicle', () => {
-  it('marks a remaining vehicle when the default is deleted', () => {
+  it('archives the default vehicle and marks a remaining one', () => {
     expect(deleteVehicle(defaultVehicle.id, [defaultVehicle, otherVehicle])).toEqual({
-      upserts: tagRecords('vehicle', [{ ...otherVehicle, isDefault: true }]),
-      deletions: [{ kind: 'vehicle', id: defaultVehicle.id }],
+      upserts: tagRecords('vehicle', [
+        { ...defaultVehicle, isDefault: false, isArchived: true },
+        { ...otherVehicle, isDefault: true },
+      ]),
     });
   });
 });

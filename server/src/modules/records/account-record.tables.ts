@@ -22,6 +22,7 @@ export const vehicles = pgTable(
     regNo: text().notNull(),
     label: text().notNull(),
     isDefault: boolean().notNull(),
+    isArchived: boolean().notNull().default(false),
   },
   (table) => defineSyncedKeys('vehicles', table),
 );

@@ -44,7 +44,7 @@ export const profileSchema = syncedRecordSchema
   .meta({ id: 'Profile' }) satisfies z.ZodType<Profile>;
 
 export const vehicleSchema = syncedRecordSchema
-  .extend({ regNo: z.string(), label: z.string(), isDefault: z.boolean() })
+  .extend({ regNo: z.string(), label: z.string(), isDefault: z.boolean(), isArchived: z.boolean() })
   .meta({ id: 'Vehicle' }) satisfies z.ZodType<Vehicle>;
 
 export const recipientSchema = syncedRecordSchema

@@ -2,6 +2,7 @@ import {
   applyVehicleForm,
   createVehicle,
   deleteVehicle,
+  listVehicleChoices,
   saveVehicle,
   toVehicleFormValues,
 } from '@veilogg/domain/settings';
@@ -18,7 +19,7 @@ export function VehicleEditorScreen({ route }: ScreenProps<'VehicleEditor'>): Re
   const { t } = useTranslation('settings', { keyPrefix: 'vehicles' });
   const vehicleId = route.params?.vehicleId;
   const { data: vehicles = [] } = useRecords('vehicle');
-  const hasOtherVehicle = vehicles.some(({ id }) => id !== vehicleId);
+  const hasOtherVehicle = listVehicleChoices(vehicles).some(({ id }) => id !== vehicleId);
   return (
     <RecordEditor
       title={t(vehicleId ? 'edit' : 'add')}

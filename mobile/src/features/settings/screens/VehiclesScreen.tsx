@@ -1,4 +1,4 @@
-import { sortVehicles } from '@veilogg/domain/settings';
+import { listVehicleChoices } from '@veilogg/domain/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ListCard, ListRow, QueryView, Screen } from '../../../components/ui';
@@ -12,11 +12,11 @@ export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>): ReactEl
     <Screen title={t('title')} footer={addButton}>
       <QueryView query={useRecords('vehicle')}>
         {(vehicles) =>
-          vehicles.length === 0 ? (
+          listVehicleChoices(vehicles).length === 0 ? (
             <EmptyState icon="car-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
           ) : (
             <ListCard>
-              {sortVehicles(vehicles).map(({ id, regNo, label }, index) => (
+              {listVehicleChoices(vehicles).map(({ id, regNo, label }, index) => (
                 <ListRow
                   key={id}
                   icon="car-outline"

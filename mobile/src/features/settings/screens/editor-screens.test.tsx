@@ -31,6 +31,15 @@ describe('the settings editors, offline', () => {
     expect(screen.getByLabelText('AB12345')).toBeOnTheScreen();
   });
 
+  it('hide a deleted vehicle and keep its registration number for reports', async () => {
+    const phone = await openSetting(/^Vehicles/);
+    await pressButton(/^AB12345/);
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+    expect(await screen.findByText('No vehicles')).toBeOnTheScreen();
+    expect(await phone.listRecords('vehicle')).toMatchObject([{ regNo: 'AB12345', isArchived: true }]);
+  });
+
   it('add an accountant', async () => {
     await openSetting(/^Recipients/, { recipient: [] });
     await pressButton('Add recipient');

@@ -8,16 +8,15 @@ import { useVehicleOptions } from '../../hooks/use-vehicle-options';
 export function VehicleField(): ReactElement | null {
   const { t } = useTranslation('trips');
   const { field } = useController<TripFormValues, 'vehicleId'>({ name: 'vehicleId' });
-  const options = useVehicleOptions();
+  const options = useVehicleOptions(field.value);
   if (options.length === 0) return null;
 
   const value = field.value ?? '';
   const isListed = options.some((option) => option.value === value);
-  const unlistedOption = { value, label: t(value === '' ? 'form.none' : 'details.deletedVehicle') };
   return (
     <SelectInput
       label={t('fields.vehicleId')}
-      options={isListed ? options : [unlistedOption, ...options]}
+      options={isListed ? options : [{ value, label: t('form.none') }, ...options]}
       value={value}
       onChange={(vehicleId) => field.onChange(vehicleId || null)}
     />
