@@ -1,2 +1,3 @@
 export * from './expense-form';
+export * from './move-expenses';
 export * from './receipt-image';

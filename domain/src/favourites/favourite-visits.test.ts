@@ -4,6 +4,14 @@ import { listFavouriteVisits } from './favourite-visits';
 
 describe('listFavouriteVisits', () => {
   const favourite = buildFavourite();
+  const visit = {
+    lat: 60.003,
+    lng: 10.748,
+    address: '',
+    favouriteId: null,
+    arrivedAt: '2026-05-04T06:05:00.000Z',
+    durationMinutes: 8,
+  };
 
   it('includes a trip without coordinates that refers to the favourite', () => {
     const trip = buildTrip({ favouriteId: favourite.id, endLat: null, endLng: null });
@@ -21,16 +29,13 @@ describe('listFavouriteVisits', () => {
   });
 
   it('includes an intermediate visit with its duration', () => {
-    const visit = {
-      lat: 60.003,
-      lng: 10.748,
-      address: '',
-      favouriteId: null,
-      arrivedAt: '2026-05-04T06:05:00.000Z',
-      durationMinutes: 8,
-    };
     const trip = buildTrip({ endLat: 59.913, visits: [visit] });
     expect(listFavouriteVisits(favourite, [trip])).toEqual([{ trip, arrivedAt: visit.arrivedAt, durationMinutes: 8 }]);
+  });
+
+  it('dates a visit by the date to which its trip was moved', () => {
+    const trip = buildTrip({ endLat: 59.913, visits: [{ ...visit, arrivedAt: '2026-05-01T06:05:00.000Z' }] });
+    expect(listFavouriteVisits(favourite, [trip])).toMatchObject([{ arrivedAt: '2026-05-04T06:05:00.000Z' }]);
   });
 
   it('returns the latest first', () => {

@@ -1,3 +1,4 @@
+import { alignToTripDate } from '../format';
 import type { Favourite, Instant, Trip } from '../records';
 import { findNearestFavourite } from './attach-favourites';
 
@@ -14,7 +15,11 @@ export function listFavouriteVisits(favourite: Favourite, trips: Trip[]): Favour
     const { favouriteId, endLat: lat, endLng: lng, endedAt: arrivedAt } = trip;
     return [...trip.visits, { favouriteId, lat, lng, arrivedAt, durationMinutes: null }]
       .filter((stop) => (stop.favouriteId ?? findNearestFavourite(stop, [favourite])?.id) === favourite.id)
-      .map((stop) => ({ trip, arrivedAt: stop.arrivedAt, durationMinutes: stop.durationMinutes }));
+      .map((stop) => ({
+        trip,
+        arrivedAt: alignToTripDate(stop.arrivedAt, trip),
+        durationMinutes: stop.durationMinutes,
+      }));
   });
   return visits.sort((a, b) => Date.parse(b.arrivedAt) - Date.parse(a.arrivedAt));
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { fromOsloDateTime, getPeriodBounds, toOsloDateTime, toOsloMonth } from './oslo-time';
+import { alignToTripDate, fromOsloDateTime, getPeriodBounds, toOsloDateTime, toOsloMonth } from './oslo-time';
 
 describe('toOsloDateTime', () => {
   it('writes midnight as 00:00', () => {
@@ -37,5 +37,19 @@ describe('getPeriodBounds', () => {
       start: '2026-09-30T22:00:00.000Z',
       end: '2026-10-31T23:00:00.000Z',
     });
+  });
+});
+
+describe('alignToTripDate', () => {
+  const recordedAt = '2026-03-27T07:30:15.000Z';
+
+  it.each([
+    ['lasts two days', '03-26T07:00', '03-28T07:00', recordedAt],
+    ['has other times on the same date', '03-27T10:00', '03-27T11:00', recordedAt],
+    ['is two days earlier', '03-25T07:00', '03-25T08:00', '2026-03-25T07:30:00.000Z'],
+    ['is in summer time', '03-30T06:00', '03-30T07:00', '2026-03-30T06:30:00.000Z'],
+  ])('keeps the clock time when the trip %s', (_, start, end, expectedInstant) => {
+    const trip = { startedAt: `2026-${start}:00.000Z`, endedAt: `2026-${end}:00.000Z` };
+    expect(alignToTripDate(recordedAt, trip)).toBe(expectedInstant);
   });
 });

@@ -1,6 +1,6 @@
-import type { CalendarDate, CalendarMonth, ClockTime, Instant, Period } from '../records';
+import type { CalendarDate, CalendarMonth, ClockTime, Instant, Period, Trip } from '../records';
 import { addDays } from './calendar';
-import { HOUR_MS } from './time-units';
+import { DAY_MS, HOUR_MS } from './time-units';
 
 const osloFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Europe/Oslo',
@@ -52,6 +52,19 @@ export function fromOsloDateTime({ date, time }: OsloDateTime, nearInstant?: Ins
   if (toOsloTime(winterInstant) !== time || nearInstant === undefined) return summerInstant;
   const clockChangeInstant = `${date}T01:00:00.000Z`;
   return nearInstant >= clockChangeInstant ? winterInstant : summerInstant;
+}
+
+/**
+ * Returns the time of a visit or toll passage on the date to which the driver has moved `trip`. The stored
+ * `recordedAt` does not move with the trip, because it locates the event on the track.
+ */
+export function alignToTripDate(recordedAt: Instant, trip: Pick<Trip, 'startedAt' | 'endedAt'>): Instant {
+  const recordedMs = Date.parse(recordedAt);
+  const nearestTripMs = Math.min(Math.max(recordedMs, Date.parse(trip.startedAt)), Date.parse(trip.endedAt));
+  const dayCount = Math.round((nearestTripMs - recordedMs) / DAY_MS);
+  if (dayCount === 0) return recordedAt;
+  const { date, time } = toOsloDateTime(recordedAt);
+  return fromOsloDateTime({ date: addDays(date, dayCount), time });
 }
 
 /** A trip belongs to `period` when `start <= startedAt < end`. */

@@ -1,5 +1,6 @@
 import { hasErrorCode } from '../../../api/api-error';
 import type { Account } from '../../../session/account.types';
+import { locateFavourites } from '../../favourites/services/locate-favourites.service';
 import { pushQueuedDeliveries } from '../../reports/services/delivery.service';
 import { syncTollPoints } from '../../suggestions/services/toll-point-sync.service';
 import { geocodeTrips } from './geocoding.service';
@@ -31,6 +32,7 @@ async function runSyncSteps(account: Account, renewToken: () => Promise<void>): 
   await pullChanges(account);
   retryFailedDownloads(account);
   await syncTollPoints(account).catch(deferError);
+  await locateFavourites(account).catch(deferError);
   await renewToken().catch(deferError);
   if (errors.length > 0) throw errors[0];
 }

@@ -1,5 +1,5 @@
 import type { Trip } from '@veilogg/domain/records';
-import { buildFavourite, buildTrip } from '@veilogg/domain/test/builders';
+import { buildExpense, buildFavourite, buildTrip } from '@veilogg/domain/test/builders';
 import { toTripFormValues, type TripFormValues } from '@veilogg/domain/trips';
 import { createTestPhone } from '../../../../test/support/test-phone';
 import { saveTripForm } from './save-trip.service';
@@ -35,6 +35,14 @@ describe('saveTripForm', () => {
     await expect(saveTripForm(phone.account, openedTrip, buildSubmission({ purpose: 'Befaring' }))).rejects.toThrow(
       'was deleted',
     );
+  });
+
+  it('moves the expenses to the new date of the trip', async () => {
+    const expense = buildExpense({ tripId: openedTrip.id, date: '2026-05-04' });
+    const phone = await createTestPhone({ records: { trip: [openedTrip], expense: [expense] } });
+    await saveTripForm(phone.account, openedTrip, buildSubmission({ startDate: '2026-05-07', endDate: '2026-05-07' }));
+
+    expect(await phone.listRecords('expense')).toMatchObject([{ date: '2026-05-07' }]);
   });
 
   it('suggests the passengers of a newly chosen favourite', async () => {

@@ -1,3 +1,4 @@
+import { moveExpenseDates } from '@veilogg/domain/expenses';
 import { type ChangeSet, tagRecords, type Trip, UNSAVED } from '@veilogg/domain/records';
 import { applyTripForm, editTrips, type TripEdit, type TripFormValues } from '@veilogg/domain/trips';
 import { assertNoIssues, type FormSubmission } from '@veilogg/domain/validation';
@@ -31,7 +32,11 @@ export function saveTripForm(account: Account, openedTrip: Trip, form: FormSubmi
     if (!storedTrip && openedTrip.updatedAt !== UNSAVED) throw new Error(`Trip ${openedTrip.id} was deleted.`);
     const { trip, issues, isChanged } = applyTripForm(storedTrip ?? openedTrip, form, await getRateTables(transaction));
     assertNoIssues(issues);
-    return buildTripChanges(transaction, isChanged ? [trip] : []);
+    if (!isChanged) return {};
+    const expenses = await listRecords(transaction, 'expense', eq(RECORD_TABLES.expense.tripId, trip.id));
+    const movedExpenses = moveExpenseDates(expenses, storedTrip ?? openedTrip, trip);
+    const { upserts = [], deletions } = await buildTripChanges(transaction, [trip]);
+    return { upserts: [...upserts, ...tagRecords('expense', movedExpenses)], deletions };
   });
 }
 
