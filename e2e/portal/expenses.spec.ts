@@ -89,6 +89,16 @@ test('an expense is deleted after a confirmation', async ({ page, account }) => 
   await expect(getFigure(page, 'Expenses')).toHaveText('NOK 0.00');
 });
 
+test("an expense follows a change of its trip's date", async ({ page, account }) => {
+  await seedTrips(account, [trip], { expenses: [buildExpense({ tripId: trip.id, date: '2026-05-04' })] });
+  await openTrip(page, trip);
+  await getField(page, 'Start date').fill('9.5.26');
+
+  await getButton(page, 'Save').click();
+
+  await expect.poll(() => account.listRecords('expense')).toMatchObject([{ date: '2026-05-09' }]);
+});
+
 test.describe('a toll suggestion', () => {
   test.beforeEach(async ({ page, account }) => {
     await seedTrips(account, [trip], { suggestions: [buildSuggestion({ tripId: trip.id })] });

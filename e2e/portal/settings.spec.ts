@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { tagRecords } from '@veilogg/domain/records';
+import { buildVehicle } from '@veilogg/domain/test/builders';
 import { expect, getButton, getField, getFigure, PASSWORD, test } from './fixtures';
-import { buildMayTrip, seedTrips } from './seeds';
+import { buildMayTrip, openTrip, seedTrips } from './seeds';
 
 test('the profile is saved with normalised text', async ({ page, account }) => {
   await page.goto('/portal/settings');
@@ -21,6 +23,19 @@ test('the first vehicle becomes the default', async ({ page, account }) => {
 
   await expect(page.getByRole('listitem')).toContainText('AB12345');
   expect(await account.listRecords('vehicle')).toMatchObject([{ isDefault: true }]);
+});
+
+test('a deleted vehicle leaves the list but stays on its trip', async ({ page, account }) => {
+  const vehicle = buildVehicle();
+  const trip = buildMayTrip(4, { vehicleId: vehicle.id });
+  await account.seed({ upserts: [...tagRecords('vehicle', [vehicle]), ...tagRecords('trip', [trip])] });
+  await page.goto('/portal/settings/vehicles');
+
+  for (const name of ['Delete AB12345', 'Delete']) await getButton(page, name).click();
+
+  await expect(page.getByText('No vehicles')).toBeVisible();
+  await openTrip(page, trip);
+  await expect(getField(page, 'Vehicle')).toHaveValue('AB12345');
 });
 
 test("a recipient's e-mail domain keeps its Norwegian letters", async ({ page, account }) => {

@@ -1,5 +1,5 @@
 import { Select, type SelectProps } from '@mantine/core';
-import { sortVehicles } from '@veilogg/domain/settings';
+import { listVehicleChoices } from '@veilogg/domain/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/hooks/use-account';
@@ -7,7 +7,7 @@ import { useAccount } from '../../account/hooks/use-account';
 export function VehicleSelect(props: SelectProps): ReactElement {
   const { t } = useTranslation('trips');
   const { vehicles } = useAccount();
-  const options = sortVehicles(vehicles).map(({ id, regNo, label }) => ({
+  const options = listVehicleChoices(vehicles, props.value).map(({ id, regNo, label }) => ({
     value: id,
     label: `${regNo} ${label}`.trim(),
   }));

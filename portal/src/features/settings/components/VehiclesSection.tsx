@@ -5,8 +5,8 @@ import {
   createVehicle,
   deleteVehicle,
   findDefaultVehicle,
+  listVehicleChoices,
   saveVehicle,
-  sortVehicles,
   toVehicleFormValues,
 } from '@veilogg/domain/settings';
 import { type ReactElement, useState } from 'react';
@@ -46,14 +46,15 @@ export function VehiclesSection(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'vehicles' });
   const { vehicles } = useAccount();
   const [openVehicle, setOpenVehicle] = useState<Vehicle | null>(null);
+  const listedVehicles = listVehicleChoices(vehicles);
   const addButton = <AddButton onClick={() => setOpenVehicle(createVehicle(createId()))}>{t('add')}</AddButton>;
   return (
     <SectionCard title={t('title')} description={t('description')} action={addButton}>
-      {vehicles.length === 0 && (
+      {listedVehicles.length === 0 && (
         <EmptyState icon={IoCarSportOutline} title={t('emptyTitle')} description={t('emptyMessage')} />
       )}
       <List>
-        {sortVehicles(vehicles).map((vehicle) => (
+        {listedVehicles.map((vehicle) => (
           <ListRow key={vehicle.id} icon={IoCarSportOutline} title={vehicle.regNo} description={vehicle.label}>
             {vehicle === findDefaultVehicle(vehicles) && <Badge tone="info">{t('default')}</Badge>}
             <RecordActions

@@ -22,7 +22,7 @@ export const en = {
     labelHint: 'For example the make and model.',
     default: 'Default',
     useAsDefault: 'Use for new trips',
-    deletionMessage: 'Its trips stay in the logbook, but new reports cannot show its registration number.',
+    deletionMessage: 'It can no longer be chosen for new trips. Its trips and reports keep the registration number.',
   },
   recipients: {
     title: 'Recipients',

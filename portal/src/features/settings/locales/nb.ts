@@ -24,7 +24,8 @@ export const nb: typeof en = {
     labelHint: 'For eksempel merke og modell.',
     default: 'Standard',
     useAsDefault: 'Bruk på nye turer',
-    deletionMessage: 'Turene blir stående i kjøreboken, men nye rapporter kan ikke vise registreringsnummeret.',
+    deletionMessage:
+      'Kjøretøyet kan ikke lenger velges for nye turer. Turer og rapporter beholder registreringsnummeret.',
   },
   recipients: {
     title: 'Mottakere',

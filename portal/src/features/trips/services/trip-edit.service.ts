@@ -1,4 +1,5 @@
 import type { RateTables } from '@veilogg/domain/allowance';
+import { moveExpenseDates } from '@veilogg/domain/expenses';
 import { toOsloDate, toOsloMonth } from '@veilogg/domain/format';
 import { getReviewHistoryPeriod } from '@veilogg/domain/proposals';
 import { type Period, tagRecords, type Trip } from '@veilogg/domain/records';
@@ -28,9 +29,16 @@ export async function saveTripForm(
   rateTables: RateTables,
 ): Promise<void> {
   const history = await fetchLogbook(getHistoryPeriod(openTrip));
-  const { trip, isChanged } = applyTripForm(findLatestVersion(openTrip, history), submission, rateTables);
-  const { upserts, deletions } = refreshPassengerSuggestion(selectAggregate(history, trip), history.trips, createId);
-  await commitChanges(isChanged ? { upserts: [{ kind: 'trip', record: trip }, ...upserts], deletions } : {});
+  const storedTrip = findLatestVersion(openTrip, history);
+  const { trip, isChanged } = applyTripForm(storedTrip, submission, rateTables);
+  const aggregate = selectAggregate(history, trip);
+  const suggestionChanges = refreshPassengerSuggestion(aggregate, history.trips, createId);
+  const upserts = [
+    ...tagRecords('trip', [trip]),
+    ...tagRecords('expense', moveExpenseDates(aggregate.expenses, storedTrip, trip)),
+    ...suggestionChanges.upserts,
+  ];
+  await commitChanges(isChanged ? { upserts, deletions: suggestionChanges.deletions } : {});
 }
 
 export async function saveTripEdit(trips: Trip[], edit: TripEdit, account: AccountRecords): Promise<void> {
