@@ -1,12 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { copyExpoProject, runExpoCli } from './test/support/expo-project';
 
-const config = JSON.parse(
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
-    cwd: __dirname,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    encoding: 'utf8',
-  }),
-);
+const projectDirectory = copyExpoProject('EXPO_PUBLIC_API_URL=http://example.com\nEXPO_PUBLIC_MAPBOX_TOKEN=pk.test');
+const config = JSON.parse(runExpoCli(projectDirectory, ['config', '--type', 'introspect', '--json']));
 const { android, ios } = config._internal.modResults;
 
 const IOS_PERMISSION_KEYS = [
@@ -23,6 +19,46 @@ function listAndroidPermissions(mergeRule: 'remove' | undefined): string[] {
     .map(({ $: attributes }) => String(attributes['android:name']).replace('android.permission.', ''))
     .sort();
 }
+
+describe('build settings', () => {
+  test('come from the root .env', () => {
+    expect(config.extra).toEqual({ apiUrl: 'http://example.com', mapboxToken: 'pk.test' });
+  });
+
+  test.each(['', 'http://example.com'])('fail a release bundle with the API URL %j', (apiUrl) => {
+    // Xcode and Gradle run this command in a release build.
+    const args = ['export:embed', '--dev', 'false', '--platform', 'android', '--bundle-output', 'index.bundle'];
+
+    expect(() => runExpoCli(copyExpoProject(`EXPO_PUBLIC_API_URL=${apiUrl}`), args)).toThrow(
+      `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, but is "${apiUrl}".`,
+    );
+  });
+
+  test('reject a secret Mapbox token', () => {
+    expect(() => runExpoCli(copyExpoProject('EXPO_PUBLIC_MAPBOX_TOKEN=sk.test'), ['config'])).toThrow(
+      'EXPO_PUBLIC_MAPBOX_TOKEN must be a public token',
+    );
+  });
+});
+
+describe('the generated Android project', () => {
+  beforeAll(() => void runExpoCli(projectDirectory, ['prebuild', '--no-install', '--platform', 'android']));
+
+  function readProjectFile(path: string): string {
+    return readFileSync(`${projectDirectory}/android/${path}`, 'utf8');
+  }
+
+  test('resets a replayed launch intent before the libraries read it', () => {
+    expect(readProjectFile('app/src/main/java/no/veilogg/app/MainActivity.kt')).toMatch(
+      /fun onCreate.*\.setData\(null\).*super\.onCreate/s,
+    );
+  });
+
+  test('has the build settings that @rnmapbox/maps needs', () => {
+    expect(readProjectFile('gradle.properties')).toContain('android.r8.proguardAndroidTxt.disallowed=false');
+    expect(readProjectFile('build.gradle')).toContain('-Xnullability-annotations=@javax.annotation:warn');
+  });
+});
 
 describe('Android', () => {
   test('declares only the permissions that the app uses', () => {

@@ -1,8 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import type { BuildSettings } from './src/config/build-settings.types';
 
 const APPLICATION_ID = 'no.veilogg.app';
 const BRAND_COLOR = '#2D6AF4';
+const ROOT_ENV_PATH = `${__dirname}/../.env`;
 
 /** The explanations in iOS's permission prompts. Android words its own prompts. */
 const PERMISSION_TEXTS = {
@@ -22,6 +25,23 @@ const PERMISSION_TEXTS = {
   },
 };
 
+/** Expo CLI sets NODE_ENV to `production` when it bundles a release build, so an invalid setting fails that build. */
+function readBuildSettings(): BuildSettings {
+  // Expo CLI itself reads only mobile/.env.
+  const rootVariables = existsSync(ROOT_ENV_PATH) ? parseEnv(readFileSync(ROOT_ENV_PATH, 'utf8')) : {};
+  const variables = { ...rootVariables, ...process.env };
+  const apiUrl = variables.EXPO_PUBLIC_API_URL?.trim() ?? '';
+  const mapboxToken = variables.EXPO_PUBLIC_MAPBOX_TOKEN?.trim() ?? '';
+
+  if (process.env.NODE_ENV === 'production' && !(apiUrl.startsWith('https://') && URL.canParse(apiUrl))) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build, but is "${apiUrl}".`);
+  }
+  if (mapboxToken !== '' && !mapboxToken.startsWith('pk.')) {
+    throw new Error('EXPO_PUBLIC_MAPBOX_TOKEN must be a public token, starting with "pk.", because the app embeds it.');
+  }
+  return { apiUrl, mapboxToken };
+}
+
 const config: ExpoConfig = {
   name: 'Veilogg',
   slug: 'veilogg',
@@ -30,6 +50,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  extra: readBuildSettings(),
   locales: { en: { ios: PERMISSION_TEXTS.en }, nb: { ios: PERMISSION_TEXTS.nb } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -55,6 +76,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    './plugins/with-launch-intent-reset',
+    './plugins/with-location-background-mode',
+    './plugins/with-mapbox-build-settings',
     '@rnmapbox/maps',
     // Before Android 10, the camera needs the external storage permission.
     ['expo-build-properties', { android: { minSdkVersion: 29 } }],
@@ -98,12 +122,4 @@ const config: ExpoConfig = {
   ],
 };
 
-/** expo-task-manager declares background fetch, which a location task does not need. */
-function removeBackgroundFetch(baseConfig: ExpoConfig): ExpoConfig {
-  return withInfoPlist(baseConfig, (plistConfig) => {
-    plistConfig.modResults.UIBackgroundModes = ['location'];
-    return plistConfig;
-  });
-}
-
-export default removeBackgroundFetch(config);
+export default config;

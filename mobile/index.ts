@@ -6,7 +6,8 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { App } from './src/App';
-import { resolveApiUrl } from './src/config/api-url';
+import type { BuildSettings } from './src/config/build-settings.types';
+import { getDevelopmentApiUrl } from './src/config/development-api-url';
 import { registerRecordingTask } from './src/features/tracking/services/recording-task';
 import { appStateAdapter } from './src/platform/app-state/app-state.adapter';
 import { clockAdapter } from './src/platform/clock/clock.adapter';
@@ -14,7 +15,7 @@ import { NativeDatePicker } from './src/platform/date-picker/date-picker.adapter
 import { downloadsAdapter } from './src/platform/downloads/downloads.adapter';
 import { filesAdapter } from './src/platform/files/files.adapter';
 import { hapticsAdapter } from './src/platform/haptics/haptics.adapter';
-import { createImagePickerAdapter } from './src/platform/image-picker/image-picker.adapter';
+import { imagePickerAdapter } from './src/platform/image-picker/image-picker.adapter';
 import { linkingAdapter } from './src/platform/linking/linking.adapter';
 import { localizationAdapter } from './src/platform/localization/localization.adapter';
 import { locationAdapter } from './src/platform/location/location.adapter';
@@ -32,26 +33,24 @@ import { systemUiAdapter } from './src/platform/system-ui/system-ui.adapter';
 import { tokenStoreAdapter } from './src/platform/token-store/token-store.adapter';
 import { createSession } from './src/session/create-session';
 
-const apiUrl = resolveApiUrl({
-  configuredUrl: process.env.EXPO_PUBLIC_API_URL,
-  metroHostUri: Constants.expoConfig?.hostUri,
-  isDevelopment: __DEV__,
-});
+const settings = Constants.expoConfig?.extra as BuildSettings;
+const apiUrl = settings.apiUrl || getDevelopmentApiUrl(Constants.expoConfig?.hostUri);
 
 const services: Services = {
   appState: appStateAdapter,
+  appVersion: Constants.expoConfig?.version ?? '',
   clock: clockAdapter,
   DatePicker: NativeDatePicker,
   downloads: downloadsAdapter,
   files: filesAdapter,
   haptics: hapticsAdapter,
   http: createHttpClient({ baseURL: apiUrl }),
-  imagePicker: createImagePickerAdapter(),
+  imagePicker: imagePickerAdapter,
   linking: linkingAdapter,
   localization: localizationAdapter,
   location: locationAdapter,
   mailComposer: mailComposerAdapter,
-  map: createMapAdapter(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+  map: createMapAdapter(settings.mapboxToken),
   network: createNetworkAdapter(),
   notifications: notificationsAdapter,
   preferenceStorage: preferenceStorageAdapter,

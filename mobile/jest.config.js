@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
+  '@rnmapbox',
   'standard-navigation',
   'gifted-charts-core',
   'uuid',

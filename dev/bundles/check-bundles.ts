@@ -22,6 +22,8 @@ const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]
 const bytecodeOptions = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 execFileSync('expo', ['export', '--source-maps', ...platformOptions, ...bytecodeOptions], {
   cwd: 'mobile',
+  // A release bundle requires an HTTPS address. The exported bundles do not contain it.
+  env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://example.com' },
   stdio: 'inherit',
 });
 PLATFORMS.forEach(checkBundle);

@@ -12,7 +12,7 @@ type FakeScreenServices = Omit<Services, keyof HeadlessServices> & { systemUi: F
 export type FakeServices = FakeHeadlessServices & FakeScreenServices;
 
 export function createFakeScreenServices(): FakeScreenServices {
-  return { DatePicker: FakeDatePicker, map: { TileMap: null }, systemUi: createFakeSystemUi() };
+  return { appVersion: '1.0.0', DatePicker: FakeDatePicker, map: { TileMap: null }, systemUi: createFakeSystemUi() };
 }
 
 export function createFakeServices(options: FakeServiceOptions): FakeServices {

@@ -7,12 +7,20 @@ export const SAMPLE_RECEIPT_BASE64 =
 export interface FakeImagePicker extends ImagePicker {
   /** What the following calls of `pickImage` return. */
   result: ImagePickResult;
+  /** What the next call of `recoverImage` returns. */
+  pendingResult: ImagePickResult;
 }
 
 export function createFakeImagePicker(): FakeImagePicker {
   const imagePicker: FakeImagePicker = {
     result: { status: 'picked', cacheUri: `data:image/jpeg;base64,${SAMPLE_RECEIPT_BASE64}` },
+    pendingResult: { status: 'cancelled' },
     pickImage: async () => imagePicker.result,
+    async recoverImage() {
+      const { pendingResult } = imagePicker;
+      imagePicker.pendingResult = { status: 'cancelled' };
+      return pendingResult;
+    },
   };
   return imagePicker;
 }

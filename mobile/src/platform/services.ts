@@ -47,6 +47,7 @@ export interface HeadlessServices {
 
 /** Everything that an entry point hands to the app. */
 export interface Services extends HeadlessServices {
+  appVersion: string;
   DatePicker: DatePickerComponent;
   map: MapAdapter;
   systemUi: SystemUi;

@@ -1,8 +1,14 @@
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { createImagePickerAdapter } from './image-picker.adapter';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { imagePickerAdapter } from './image-picker.adapter';
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -13,7 +19,6 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const saveAsync = jest.fn();
-const imagePicker = createImagePickerAdapter();
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -35,7 +40,7 @@ beforeEach(() => {
 
 describe('pickImage', () => {
   it('returns a re-encoded JPEG instead of the original', async () => {
-    expect(await imagePicker.pickImage('library')).toEqual({
+    expect(await imagePickerAdapter.pickImage('library')).toEqual({
       status: 'picked',
       cacheUri: 'file:///cache/downscaled.jpg',
     });
@@ -43,7 +48,7 @@ describe('pickImage', () => {
   });
 
   it('limits both sides to 1800 px', async () => {
-    await imagePicker.pickImage('camera');
+    await imagePickerAdapter.pickImage('camera');
     expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///cache/camera.jpg', {
       maxWidth: 1800,
       maxHeight: 1800,
@@ -52,17 +57,29 @@ describe('pickImage', () => {
 
   it('does not launch the camera without permission', async () => {
     (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
-    expect(await imagePicker.pickImage('camera')).toEqual({ status: 'denied' });
+    expect(await imagePickerAdapter.pickImage('camera')).toEqual({ status: 'denied' });
     expect(launchCameraAsync).not.toHaveBeenCalled();
   });
 
   it('requests no permission for the library', async () => {
-    await imagePicker.pickImage('library');
+    await imagePickerAdapter.pickImage('library');
     expect(requestCameraPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('reports a cancelled picker', async () => {
     (launchImageLibraryAsync as jest.Mock).mockResolvedValue({ canceled: true, assets: null });
-    expect(await imagePicker.pickImage('library')).toEqual({ status: 'cancelled' });
+    expect(await imagePickerAdapter.pickImage('library')).toEqual({ status: 'cancelled' });
   });
+});
+
+it.each([
+  [
+    { canceled: false, assets: [{ uri: 'file:///cache/camera.jpg' }] },
+    { status: 'picked', cacheUri: 'file:///cache/downscaled.jpg' },
+  ],
+  [{ code: 'ERR_FAILED_TO_READ_FILE', message: 'Failed to read the file' }, { status: 'cancelled' }],
+  [null, { status: 'cancelled' }],
+])('recoverImage converts the pending result %j', async (pendingResult, expectedResult) => {
+  (getPendingResultAsync as jest.Mock).mockResolvedValue(pendingResult);
+  expect(await imagePickerAdapter.recoverImage()).toEqual(expectedResult);
 });

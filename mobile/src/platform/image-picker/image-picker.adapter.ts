@@ -1,7 +1,13 @@
 import { RECEIPT_IMAGE } from '@veilogg/domain/expenses';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import type { ImagePicker, ImagePickResult, ImageSource } from './image-picker.types';
+import {
+  getPendingResultAsync,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import type { ImagePicker, ImagePickResult } from './image-picker.types';
 
 /** Both platforms encode the decoded bitmap, so the copy has no EXIF data and thus no GPS position. */
 async function saveDownscaledJpeg(uri: string): Promise<string> {
@@ -14,14 +20,20 @@ async function saveDownscaledJpeg(uri: string): Promise<string> {
   return result.uri;
 }
 
-async function pickImage(source: ImageSource): Promise<ImagePickResult> {
-  // The system's photo picker needs no permission.
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
-  const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launchPicker({ mediaTypes: ['images'] })).assets?.[0];
+async function convertPickerResult({ assets }: ImagePickerResult): Promise<ImagePickResult> {
+  const asset = assets?.[0];
   return asset ? { status: 'picked', cacheUri: await saveDownscaledJpeg(asset.uri) } : { status: 'cancelled' };
 }
 
-export function createImagePickerAdapter(): ImagePicker {
-  return { pickImage };
-}
+export const imagePickerAdapter: ImagePicker = {
+  async pickImage(source) {
+    // The system's photo picker needs no permission.
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    return convertPickerResult(await launchPicker({ mediaTypes: ['images'] }));
+  },
+  async recoverImage() {
+    const pendingResult = await getPendingResultAsync();
+    return pendingResult && 'assets' in pendingResult ? convertPickerResult(pendingResult) : { status: 'cancelled' };
+  },
+};

@@ -18,7 +18,12 @@ interface ReceiptSectionProps {
 export function ReceiptSection({ expense, pickedReceipt, onChange }: ReceiptSectionProps): ReactElement {
   const { t } = useTranslation(['expenses', 'common']);
   const { linking } = useServices();
-  const { mutate: pickReceipt, data: pickResult, isPending, isError } = usePickReceipt(onChange);
+  const {
+    mutate: pickReceipt,
+    data: pickResult,
+    isPending,
+    isError,
+  } = usePickReceipt(expense.receiptUri !== null, onChange);
 
   if (expense.receiptUri !== null) {
     const removeButton = (

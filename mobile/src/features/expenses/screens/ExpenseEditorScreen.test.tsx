@@ -147,6 +147,14 @@ describe('a receipt', () => {
     expect(phone.services.files.listPaths()).toEqual([]);
   });
 
+  it('attaches the photo of a pick during which Android killed the app', async () => {
+    const { imagePicker } = (await renderTripDetail({ records: { trip: [trip] } })).services;
+    imagePicker.pendingResult = imagePicker.result;
+    await pressButton('Add expense');
+
+    expect(await screen.findByLabelText('Photo of the receipt')).toBeOnTheScreen();
+  });
+
   it('links to the settings when camera access is denied', async () => {
     const phone = await openNewExpense();
     phone.services.imagePicker.result = { status: 'denied' };
