@@ -8,6 +8,7 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(async () => true),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
@@ -16,7 +17,8 @@ jest.mock('expo-location', () => ({
 }));
 
 const GRANTED = { status: 'granted', granted: true };
-const DENIED = { status: 'denied', granted: false };
+const DENIED = { status: 'denied', granted: false, canAskAgain: false };
+const DENIED_ONCE = { ...DENIED, canAskAgain: true };
 const NOTICE = { title: 'Title', body: 'Body' };
 
 function buildLocation(accuracy: number) {
@@ -33,7 +35,7 @@ async function runTask(body: object) {
 afterEach(() => jest.clearAllMocks());
 
 test.each([
-  [{ status: 'undetermined', granted: false }, DENIED, { permission: 'undetermined' }],
+  [{ status: 'undetermined', granted: false, canAskAgain: true }, DENIED, { permission: 'undetermined' }],
   [DENIED, DENIED, { permission: 'denied' }],
   [GRANTED, DENIED, { permission: 'whileUsing' }],
   [GRANTED, GRANTED, { permission: 'always', isPrecise: true, isServiceEnabled: true }],
@@ -47,10 +49,22 @@ test.each([
 });
 
 test.each([
+  ['an expired one-time grant', 'undetermined', GRANTED],
+  ['a refused prompt', 'denied', DENIED_ONCE],
+])('getAccess maps %s to %s', async (_cause, expectedPermission, promptResponse) => {
+  (Location.requestForegroundPermissionsAsync as jest.Mock).mockResolvedValue(promptResponse);
+  (Location.getForegroundPermissionsAsync as jest.Mock).mockResolvedValue(DENIED_ONCE);
+
+  await locationAdapter.requestForegroundPermission();
+
+  expect(await locationAdapter.getAccess()).toMatchObject({ permission: expectedPermission });
+});
+
+test.each([
   ['high', Location.Accuracy.Highest, 1000],
   ['balanced', Location.Accuracy.High, 5000],
 ] as const)(
-  'startUpdates in %s mode sets no distance filter, deferral or system pause',
+  'startUpdates in %s mode sets no distance filter or system pause, and batches on Android',
   async (accuracyMode, accuracy, timeInterval) => {
     await locationAdapter.startUpdates({ accuracyMode, notice: NOTICE });
 
@@ -58,6 +72,7 @@ test.each([
       accuracy,
       timeInterval,
       distanceInterval: Platform.select({ android: 0, ios: undefined }),
+      deferredUpdatesInterval: Platform.select({ android: 10_000, ios: undefined }),
       activityType: Location.ActivityType.AutomotiveNavigation,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,

@@ -12,6 +12,17 @@ const SAMPLING_BY_MODE: Record<LocationUpdateOptions['accuracyMode'], Location.L
   balanced: { accuracy: Location.Accuracy.High, timeInterval: 5000 },
 };
 
+const ANDROID_OPTIONS: Location.LocationTaskOptions = {
+  // Without this, Android applies a distance filter of its own. With any filter, iOS may suspend the app.
+  distanceInterval: 0,
+  // Each batch is an expedited job, and Android 16 refuses those once their daily runtime quota is spent.
+  // The deferral applies only in the background, and a return to the foreground delivers the pending fixes.
+  deferredUpdatesInterval: 10_000,
+};
+
+/** Android reports an expired "Only this time" exactly as it reports a first refusal, so the refusal is remembered. */
+let wasPromptRefused = false;
+
 /** iOS marks an invalid position with a negative accuracy. */
 function isValidLocation({ coords }: Location.LocationObject): boolean {
   return (coords.accuracy ?? 0) >= 0;
@@ -28,8 +39,7 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
 }
 
 async function getPermission(foreground: Location.LocationPermissionResponse): Promise<LocationPermission> {
-  if (foreground.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (!foreground.granted) return 'denied';
+  if (!foreground.granted) return foreground.canAskAgain && !wasPromptRefused ? 'undetermined' : 'denied';
   const background = await Location.getBackgroundPermissionsAsync();
   return background.granted ? 'always' : 'whileUsing';
 }
@@ -46,8 +56,7 @@ async function getAccess(): Promise<LocationAccess> {
 function startUpdates({ accuracyMode, notice }: LocationUpdateOptions): Promise<void> {
   return Location.startLocationUpdatesAsync(TASK_NAME, {
     ...SAMPLING_BY_MODE[accuracyMode],
-    // Without this, Android applies a distance filter of its own. With any filter, iOS may suspend the app.
-    ...(Platform.OS === 'android' && { distanceInterval: 0 }),
+    ...(Platform.OS === 'android' && ANDROID_OPTIONS),
     activityType: Location.ActivityType.AutomotiveNavigation,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
@@ -59,7 +68,8 @@ export const locationAdapter: LocationAdapter = {
   getAccess,
   startUpdates,
   async requestForegroundPermission() {
-    await Location.requestForegroundPermissionsAsync();
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    wasPromptRefused = !granted;
   },
   async requestBackgroundPermission() {
     await Location.requestBackgroundPermissionsAsync();

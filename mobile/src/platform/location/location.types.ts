@@ -1,5 +1,6 @@
 import type { Fix } from '@veilogg/domain/track';
 
+/** `undetermined` means that a request shows the system's prompt. */
 export type LocationPermission = 'undetermined' | 'denied' | 'whileUsing' | 'always';
 
 export interface LocationAccess {

@@ -5,11 +5,18 @@ jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 async function openWithStatement(executeForRawResultAsync: jest.Mock) {
   const statement = { executeForRawResultAsync, finalizeAsync: jest.fn() };
-  jest.mocked(openDatabaseAsync).mockResolvedValue({ prepareAsync: async () => statement });
-  return { statement, connection: await sqliteAdapter.openDatabase('test.db') };
+  const database = { execAsync: jest.fn(), prepareAsync: async () => statement };
+  jest.mocked(openDatabaseAsync).mockResolvedValue(database);
+  return { database, statement, connection: await sqliteAdapter.openDatabase('test.db') };
 }
 
 describe('sqliteAdapter', () => {
+  it('enables write-ahead logging', async () => {
+    const { database } = await openWithStatement(jest.fn());
+
+    expect(database.execAsync).toHaveBeenCalledWith('PRAGMA journal_mode = WAL');
+  });
+
   it('binds the parameters and returns raw rows', async () => {
     const { connection } = await openWithStatement(jest.fn(async (values) => ({ getAllAsync: async () => [values] })));
 

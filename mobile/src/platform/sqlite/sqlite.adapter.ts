@@ -3,6 +3,8 @@ import type { Sqlite, SqliteConnection } from './sqlite.types';
 
 async function openDatabase(fileName: string): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(fileName);
+  // Recording commits every second, and the default journal mode creates and deletes a file for each commit.
+  await database.execAsync('PRAGMA journal_mode = WAL');
   return {
     async executeSql(sql, parameters = []) {
       const statement = await database.prepareAsync(sql);
