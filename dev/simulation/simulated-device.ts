@@ -20,7 +20,7 @@ export class SimulatedDevice {
 
   private constructor(
     private readonly services: FakeHeadlessServices,
-    private readonly backend: FaultyBackend,
+    readonly backend: FaultyBackend,
     public account: Account,
   ) {}
 
@@ -40,8 +40,10 @@ export class SimulatedDevice {
   /** Passes the first requests through `faults`, one each. */
   async runSync(faults: Fault[] = []): Promise<void> {
     const remainingFaults = [...faults];
+    // A track is downloaded by an edit, not by the pass.
+    this.backend.setFault('GET /trips/', (config, forward) => forward(config));
     this.backend.setFault('/', (config, forward) => remainingFaults.shift()?.(config, forward) ?? forward(config));
-    await this.account.sync.run();
+    await this.account.sync.run().finally(this.backend.clearFaults);
     this.isClockOffsetKnown = true;
   }
 
@@ -57,4 +59,9 @@ export class SimulatedDevice {
   async releaseMemory(): Promise<void> {
     await Promise.all(this.services.sqlite.listFileNames().map(this.services.sqlite.deleteDatabase));
   }
+}
+
+/** Three rounds: each device pushes, pulls the others' edits, and uploads the files that those edits name. */
+export async function syncUntilConverged(devices: SimulatedDevice[]): Promise<void> {
+  for (const device of [...devices, ...devices, ...devices]) await device.runSync();
 }

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@veilogg/domain/format';
 import { type TaggedRecord, tagRecords } from '@veilogg/domain/records';
 import { selectRecords } from '@veilogg/domain/sync';
 import * as fc from 'fast-check';
@@ -9,13 +8,11 @@ import { loadTrack } from '../../mobile/src/features/sync/services/track.service
 import type { TestAccount } from '../../server/test/test-account';
 import { startTestServer } from '../../server/test/test-server';
 import { EditHistory } from './edit-history';
-import { readMarker, RECEIPT_BYTES, TRACK_POINTS } from './marked-records';
+import { EDITED_KINDS, readMarker, RECEIPT_BYTES, TRACK_POINTS } from './marked-records';
+import { applyRecordEdit, type RecordEdit, recordEditArbitrary } from './record-edits';
 import { runSchedule } from './run-schedule';
-import { EDITED_KINDS, type Schedule, scheduleArbitrary } from './schedule';
+import { createScheduleArbitrary, type Schedule, SCHEDULE_COUNT, SEED } from './schedule';
 import { SimulatedDevice, sortById } from './simulated-device';
-
-const scheduleCount = Number(process.env.SIMULATION_SCHEDULE_COUNT ?? 20);
-const seed = Number(process.env.SIMULATION_SEED ?? 448);
 
 const server = await startTestServer({ LOG_LEVEL: 'error' });
 afterAll(() => server.close());
@@ -49,14 +46,13 @@ async function expectConvergence(device: SimulatedDevice, serverVersions: Tagged
   }
 }
 
-async function checkSchedule(schedule: Schedule) {
-  // The server runs in this process, so it reads the same mocked date.
+async function checkSchedule(schedule: Schedule<RecordEdit>) {
   vi.setSystemTime(vi.getRealSystemTime());
   const user = await server.createAccount();
   const devices = await Promise.all(schedule.initialSkewsMs.map(() => SimulatedDevice.create(server.url, user)));
   const history = new EditHistory();
 
-  await runSchedule({ devices, history, advanceTime: () => vi.setSystemTime(Date.now() + MINUTE_MS) }, schedule);
+  await runSchedule({ devices, applyEdit: (device, edit) => applyRecordEdit(history, device, edit) }, schedule);
 
   const serverVersions = await listServerVersions(user);
   expectLatestEdits(serverVersions, history);
@@ -68,9 +64,10 @@ async function checkSchedule(schedule: Schedule) {
 
 it(
   'converges on three devices, with the latest edit of every record',
-  { timeout: scheduleCount * 15_000 },
+  { timeout: SCHEDULE_COUNT * 15_000 },
   async () => {
     onTestFinished(() => void vi.useRealTimers());
-    await fc.assert(fc.asyncProperty(scheduleArbitrary, checkSchedule), { seed, numRuns: scheduleCount });
+    const property = fc.asyncProperty(createScheduleArbitrary(recordEditArbitrary), checkSchedule);
+    await fc.assert(property, { seed: SEED, numRuns: SCHEDULE_COUNT });
   },
 );

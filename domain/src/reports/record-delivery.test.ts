@@ -38,6 +38,17 @@ describe('recordDelivery', () => {
     expect(recordDelivery(claim, { ...source, trips }, SIGNED_AT).trips).toHaveLength(expectedCount);
   });
 
+  it('claims a trip that a listed one was merged into after Generate', () => {
+    const trip = buildTrip({
+      startedAt: '2026-05-04T05:00:00.000Z',
+      mergedTripIds: [createTestId(), ...claim.tripIds],
+    });
+
+    expect(recordDelivery(claim, { ...source, trips: [trip] }, SIGNED_AT).trips).toMatchObject([
+      { reportId: claim.id },
+    ]);
+  });
+
   it('leaves a trip with the report that claimed it first, and flags the second', () => {
     expect(recordDelivery(claim, deliverReport(source, buildClaim(source)), SIGNED_AT)).toMatchObject({
       sentReport: { isChangedAfterSending: true },

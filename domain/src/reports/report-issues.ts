@@ -1,7 +1,7 @@
 import { toOsloDate } from '../format';
 import type { CalendarDate, Expense, ExpenseKind, Trip } from '../records';
 import { sortTripsByStart } from './report-lines';
-import { isRecorded, listClaimedIntervals, selectOverlappingTrips } from './report-overlaps';
+import { canDuplicateDrive, listClaimedIntervals, selectOverlappingTrips } from './report-overlaps';
 import { groupByTripId, type ReportSource } from './report-source';
 
 type TripIssueCode =
@@ -74,26 +74,26 @@ export function listBlockers(trips: Trip[], recipientId: string | null, source: 
   ];
 }
 
-/** Lists the recorded members of `trips` that would be paid twice. `claimId` is null unless they are a correction's. */
+/** Lists the members of `trips` that would be paid twice. `claimId` is null unless they are a correction's. */
 export function listDuplicateBlockers(trips: Trip[], claimId: string | null, source: ReportSource): ReportIssue[] {
-  const recordedTrips = trips.filter(isRecorded);
+  const checkedTrips = trips.filter(canDuplicateDrive);
   const sentTrips = source.trips.filter(({ type, reportId }) => type === 'work' && claimId && reportId === claimId);
-  const claimTrips = [...trips, ...sentTrips].filter(isRecorded);
+  const claimTrips = [...trips, ...sentTrips].filter(canDuplicateDrive);
   const claimedIntervals = listClaimedIntervals(source, claimId);
   return [
-    ...createTripIssues('duplicate_drive', selectOverlappingTrips(recordedTrips, claimTrips)),
-    ...createTripIssues('drive_already_claimed', selectOverlappingTrips(recordedTrips, claimedIntervals)),
+    ...createTripIssues('duplicate_drive', selectOverlappingTrips(checkedTrips, claimTrips)),
+    ...createTripIssues('drive_already_claimed', selectOverlappingTrips(checkedTrips, claimedIntervals)),
   ];
 }
 
-/** Selects the overlaps that do not block a report: those with a manual or a private trip. */
-function selectDoubtfulTrips(trips: Trip[], source: ReportSource): Trip[] {
-  const manualOrPrivateTrips = source.trips.filter((trip) => !isRecorded(trip) || trip.type === 'private');
-  const manualTrips = trips.filter((trip) => !isRecorded(trip));
-  return [
-    ...selectOverlappingTrips(trips.filter(isRecorded), manualOrPrivateTrips),
+/** Lists the overlaps that do not block a report: those with a manual or a private trip. */
+function listOverlapWarnings(trips: Trip[], source: ReportSource): ReportIssue[] {
+  const manualOrPrivateTrips = source.trips.filter((trip) => !canDuplicateDrive(trip) || trip.type === 'private');
+  const manualTrips = trips.filter((trip) => !canDuplicateDrive(trip));
+  return createTripIssues('overlapping_trip', [
+    ...selectOverlappingTrips(trips.filter(canDuplicateDrive), manualOrPrivateTrips),
     ...selectOverlappingTrips(manualTrips, source.trips),
-  ];
+  ]);
 }
 
 export function listTripWarnings(trips: Trip[], source: ReportSource): ReportIssue[] {
@@ -103,7 +103,7 @@ export function listTripWarnings(trips: Trip[], source: ReportSource): ReportIss
     (expense) => expense.receiptUri === null && isReceiptRequired(expense),
   );
   return [
-    ...createTripIssues('overlapping_trip', selectDoubtfulTrips(trips, source)),
+    ...listOverlapWarnings(trips, source),
     ...createExpenseIssues('missing_receipt', undocumentedExpenses),
     ...createTripIssues('open_suggestions', tripsWithOpenSuggestions),
   ];

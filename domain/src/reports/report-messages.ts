@@ -32,7 +32,7 @@ const ISSUE_MESSAGES: Record<Language, Record<IssueMessageKey, string>> = {
     missing_receipt: '{expense} on {day} has no receipt',
     open_suggestions: 'A trip on {day} has open suggestions',
     overlapping_trip: 'A trip on {day} overlaps another in time',
-    duplicate_drive: 'A trip on {day} is recorded at the same time as another. Shorten or delete one of them',
+    duplicate_drive: 'A trip on {day} is logged at the same time as another. Shorten or delete one of them',
     drive_already_claimed:
       'A trip on {day} overlaps one in another report. Change the trip, or correct that report first',
     drafts_left_out_one: '1 incomplete trip is left out',
@@ -51,7 +51,7 @@ const ISSUE_MESSAGES: Record<Language, Record<IssueMessageKey, string>> = {
     missing_receipt: '{expense} {day} mangler kvittering',
     open_suggestions: 'En tur {day} har ubesvarte forslag',
     overlapping_trip: 'En tur {day} overlapper med en annen i tid',
-    duplicate_drive: 'En tur {day} er målt samtidig med en annen. Kort ned eller slett en av dem',
+    duplicate_drive: 'En tur {day} er ført samtidig med en annen. Kort ned eller slett en av dem',
     drive_already_claimed:
       'En tur {day} overlapper med en tur i en annen rapport. Endre turen, eller korriger den rapporten først',
     drafts_left_out_one: '1 ufullstendig tur er ikke med',

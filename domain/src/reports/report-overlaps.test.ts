@@ -23,11 +23,17 @@ describe('two overlapping trips in one claim', () => {
     ]);
   });
 
-  it('are blockers when one lasts a few seconds within the last minute of the other', () => {
-    const endedAt = '2026-05-04T06:20:40.000Z';
-    const trips = [buildTrip({ endedAt }), buildTrip({ startedAt: '2026-05-04T06:20:10.000Z', endedAt })];
+  it('are blockers when a split part starts within the last minute of the other', () => {
+    const part = buildTrip({ startedAt: '2026-05-04T06:20:10.000Z', splitFromTripId: trip.id });
+    const trips = [{ ...trip, endedAt: '2026-05-04T06:20:40.000Z' }, part];
 
     expect(previewMay({ ...source, trips }).blockers).toHaveLength(2);
+  });
+
+  it('are blockers when two devices have merged the same manual trips', () => {
+    const mergeFields = { gpsDistanceKm: null, mergedTripIds: ['outbound', 'inbound'] };
+
+    expect(previewMay({ ...source, trips: [buildTrip(mergeFields), buildTrip(mergeFields)] }).blockers).toHaveLength(2);
   });
 
   it('block nothing once one is excluded', () => {

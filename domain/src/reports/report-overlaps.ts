@@ -29,9 +29,12 @@ export function selectOverlappingTrips(trips: Trip[], others: TripInterval[]): T
   return trips.filter((trip) => overlappingIntervals.has(trip));
 }
 
-/** A manual trip's times are typed from memory, so only those of a recorded trip prove that a drive is repeated. */
-export function isRecorded({ gpsDistanceKm }: Trip | ReportLine): boolean {
-  return gpsDistanceKm !== null;
+/**
+ * A manual trip's times are typed from memory, so its overlaps prove nothing. A merged one is the exception, because two
+ * devices can each merge the same trips.
+ */
+export function canDuplicateDrive(trip: Trip | ReportLine): boolean {
+  return trip.gpsDistanceKm !== null || ('mergedTripIds' in trip && trip.mergedTripIds.length > 0);
 }
 
 /** Lists what the pending and the changed claims state after their corrections, which their trips may no longer show. */
@@ -42,11 +45,11 @@ function listUnsettledLines(source: ReportSource, ignoredClaimId: string | null)
     .flatMap((claim) => computeLineChanges([], [claim, ...listDeliveredCorrections(claim, source)]).previousLines);
 }
 
-/** Lists the times of the recorded driving that claims other than `ignoredClaimId` ask payment for. */
+/** Lists the times of the driving that claims other than `ignoredClaimId` ask payment for. */
 export function listClaimedIntervals(source: ReportSource, ignoredClaimId: string | null): TripInterval[] {
   const claimedTrips = source.trips.filter(
     ({ type, reportId }) => type === 'work' && reportId !== null && reportId !== ignoredClaimId,
   );
   const lines = listUnsettledLines(source, ignoredClaimId).map((line) => ({ ...line, id: line.tripId }));
-  return [...claimedTrips, ...lines].filter(isRecorded);
+  return [...claimedTrips, ...lines].filter(canDuplicateDrive);
 }

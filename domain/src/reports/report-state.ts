@@ -31,7 +31,7 @@ export function findCoveredTrips(claim: Report, trips: Trip[]): Trip[] {
   const listedTripIds = new Set(claim.tripIds);
   return trips.filter(
     (trip) =>
-      listedTripIds.has(trip.id) ||
+      [trip.id, ...trip.mergedTripIds].some((id) => listedTripIds.has(id)) ||
       (getOriginTripId(trip) !== null &&
         claim.snapshot.lines.some((line) => line.startedAt <= trip.startedAt && trip.startedAt < line.endedAt)),
   );

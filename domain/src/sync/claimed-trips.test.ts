@@ -97,8 +97,11 @@ describe('a new part of a split', () => {
 });
 
 describe('a merged trip', () => {
-  it("inherits the first trip's claim and rate", () => {
-    const mergedTrip = buildTrip({ distanceKm: 12, mergedTripIds: [reportedTrip.id, createTestId()] });
+  it.each([
+    ['first', [reportedTrip.id, createTestId()]],
+    ['second', [createTestId(), reportedTrip.id]],
+  ])('inherits the claim and rate of the %s trip', (_position, mergedTripIds) => {
+    const mergedTrip = buildTrip({ distanceKm: 12, mergedTripIds });
     expect(pushTrips(mergedTrip).trips).toMatchObject([{ reportId: sentReport.id, amountNok: 60 }]);
   });
 });

@@ -20,6 +20,11 @@ function findStoredOrigin(trip: Trip, { records, pushedTrips }: PushContext): Tr
   return undefined;
 }
 
+/** Another device may have claimed only one of the trips that an offline device merged. */
+function findClaimedMergeSource({ mergedTripIds }: Trip, { records }: PushContext): Trip | undefined {
+  return mergedTripIds.map((id) => records.findRecord('trip', id)).find((trip) => trip?.reportId);
+}
+
 /** Once the origin of a split or merge is deleted, only the client knows that the trip's kilometres were claimed. */
 function findOrphanedClaim(trip: Trip, { records }: PushContext): string | null {
   const isSent = records.findRecord('report', trip.reportId)?.status === 'sent';
@@ -36,7 +41,8 @@ function priceEditedTrip(trip: Trip, source: Trip, { rateTables }: PushContext):
 function resolveTrip(edit: Trip, context: PushContext): Trip {
   const stored = context.records.findRecord('trip', edit.id);
   if (!stored) {
-    const origin = findStoredOrigin(edit, context) ?? { ...edit, reportId: findOrphanedClaim(edit, context) };
+    const origin = findClaimedMergeSource(edit, context) ??
+      findStoredOrigin(edit, context) ?? { ...edit, reportId: findOrphanedClaim(edit, context) };
     return priceEditedTrip(edit, origin, context);
   }
 

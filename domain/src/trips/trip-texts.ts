@@ -23,7 +23,8 @@ const TEXTS: Record<Language, TripTexts> = {
     signalWarnings: {
       weak_signal: 'The GPS signal was weak, so the distance may be too short.',
       missing_start: 'There was no GPS signal at the start, so some distance may be missing.',
-      missing_end: 'There was no GPS signal at the end, so some distance may be missing.',
+      missing_end:
+        'The GPS signal was missing at the end, or showed only walking pace, so some distance may be missing.',
     },
     estimated: 'had no GPS signal and is estimated as a straight line.',
   },
@@ -33,7 +34,7 @@ const TEXTS: Record<Language, TripTexts> = {
     signalWarnings: {
       weak_signal: 'GPS-signalet var svakt, så avstanden kan være for kort.',
       missing_start: 'GPS-signalet manglet i starten, så avstanden kan være for kort.',
-      missing_end: 'GPS-signalet manglet på slutten, så avstanden kan være for kort.',
+      missing_end: 'GPS-signalet manglet på slutten eller viste bare gangfart, så avstanden kan være for kort.',
     },
     estimated: 'var uten GPS-signal og er anslått i rett linje.',
   },

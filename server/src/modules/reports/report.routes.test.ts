@@ -38,6 +38,19 @@ describe('GET /reports/{id}/source', () => {
   });
 });
 
+describe('POST /reports/{id}/send', () => {
+  it('refuses a claim whose trip overlaps a claimed trip of the previous month', async () => {
+    const aprilTrip = buildTrip({ startedAt: '2026-04-30T21:50:00.000Z' });
+    const mayTrip = buildTrip({ startedAt: '2026-04-30T22:00:00.000Z' });
+    const account = await createReportAccount(server, { trips: [aprilTrip, mayTrip] });
+    const aprilClaim = buildClaim(account.source, { period: { from: '2026-04-01', to: '2026-04-30' } });
+    await account.pushReport(aprilClaim);
+    await account.sendReport(aprilClaim).expect(200);
+
+    expect((await account.sendReport()).body).toMatchObject({ status: 409, code: 'report_stale' });
+  });
+});
+
 describe("another account's report", () => {
   it('can be neither read nor sent', async () => {
     const { claim } = await createReportAccount(server);

@@ -1,4 +1,4 @@
-import { getOriginTripId, RECORD_KINDS, type RecordKey, type RecordKind, tagRecords } from '@veilogg/domain/records';
+import { RECORD_KINDS, type RecordKey, type RecordKind, tagRecords } from '@veilogg/domain/records';
 import { getRecordKey, listReferences, type Mutation, type RecordVersion, selectRecords } from '@veilogg/domain/sync';
 import { arrayOverlaps, isNull } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
@@ -22,8 +22,8 @@ function listNamedKeys(mutation: Mutation): RecordKey[] {
   if (mutation.operation !== 'upsert') return keys;
   keys.push(...listReferences(mutation));
   if (mutation.kind !== 'trip') return keys;
-  const trip = mutation.record;
-  return [...keys, ...createKeys('trip', [getOriginTripId(trip)]), ...createKeys('report', [trip.reportId])];
+  const { splitFromTripId, mergedTripIds, reportId } = mutation.record;
+  return [...keys, ...createKeys('trip', [splitFromTripId, ...mergedTripIds]), ...createKeys('report', [reportId])];
 }
 
 /** Lists the ids of `kind` that the versions that are already loaded belong to. */
