@@ -57,6 +57,10 @@ describe('a gap', () => {
     }
   });
 
+  it('is not marked between fixes 32 s apart', () => {
+    expect(buildDriveTrack(new Drive({ intervalS: 32 }).drive(8000, 90)).estimatedKm).toBe(0);
+  });
+
   it('counts when its only later fix is the one taken at Stop', () => {
     expect(buildDriveTrack(new Drive().drive(3000).loseSignal(35, 4000))).toMatchObject({
       gpsDistanceKm: 7,

@@ -39,7 +39,7 @@ export function buildTracks(fixes: Fix[], options: RecordingOptions): RecordedTr
       finalPause: part.finalPause,
       points,
       visits: listVisits(part.standstills, points),
-      signalWarnings: listSignalWarnings(part, receivedFixes),
+      signalWarnings: listSignalWarnings(part, receivedFixes, goodFixes),
     };
   });
 }

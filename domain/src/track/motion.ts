@@ -1,13 +1,18 @@
 import { SECOND_MS } from '../format';
-import type { Fix } from './fix';
+import { type Fix, sliceByTime } from './fix';
 import { getDistanceM } from './geometry';
-import type { Segment } from './track-length';
+import { getTrackLengthM, type Segment } from './track-length';
 
 /** Slower movement is a queue or a walk. */
 const MIN_DRIVING_SPEED_KMH = 10;
 
 /** The size of a car park, or the distance between the entrance and the exit of a garage. */
 export const SAME_SPOT_RADIUS_M = 150;
+
+/** Less movement than this is noise. */
+export const MIN_MOVEMENT_M = 50;
+/** Longer silence is lost signal. A phone that saves power may report only every 30 s, and a little late. */
+const MAX_FIX_INTERVAL_MS = 35 * SECOND_MS;
 
 export function getDurationMs({ from, to }: Segment<Fix>): number {
   return to.timestampMs - from.timestampMs;
@@ -31,6 +36,18 @@ export function getScatterM({ from, to }: Segment<Fix>): number {
   return (from.accuracyM ?? 0) + (to.accuracyM ?? 0);
 }
 
+export function hasMoved(segment: Segment<Fix>): boolean {
+  return getDistanceM(segment.from, segment.to) > MIN_MOVEMENT_M + getScatterM(segment);
+}
+
+export function isGap(segment: Segment<Fix>): boolean {
+  return getDurationMs(segment) > MAX_FIX_INTERVAL_MS && !endsOnSameSpot(segment);
+}
+
+export function sliceSpan(sortedFixes: Fix[], { from, to }: Segment<Fix>): Fix[] {
+  return sliceByTime(sortedFixes, from.timestampMs, to.timestampMs);
+}
+
 /** Returns the segment from the first to the last of `items`, which must not be empty. */
 export function getSpan<Item>(items: Item[]): Segment<Item> {
   return { from: items[0] as Item, to: items.at(-1) as Item };
@@ -46,13 +63,18 @@ export function thinFixes<Item extends Fix>(fixes: Item[], isFarEnough: (segment
   return keptFixes;
 }
 
-/** Divides `fixes` at each consecutive pair that satisfies `isBoundary`. No part is empty. */
-export function splitFixes(fixes: Fix[], isBoundary: (segment: Segment<Fix>) => boolean): Fix[][] {
-  const parts: Fix[][] = [];
-  for (const fix of fixes) {
+/** Returns a rough length of the path through `fixes`, which is 0 for a standing phone. */
+export function getTravelM(fixes: Fix[]): number {
+  return getTrackLengthM(thinFixes(fixes, ({ from, to }) => getDistanceM(from, to) >= MIN_MOVEMENT_M));
+}
+
+/** Divides `items` at each consecutive pair that satisfies `isBoundary`. No part is empty. */
+export function splitItems<Item>(items: Item[], isBoundary: (segment: Segment<Item>) => boolean): Item[][] {
+  const parts: Item[][] = [];
+  for (const item of items) {
     const part = parts.at(-1);
-    if (part && !isBoundary({ from: getSpan(part).to, to: fix })) part.push(fix);
-    else parts.push([fix]);
+    if (part && !isBoundary({ from: getSpan(part).to, to: item })) part.push(item);
+    else parts.push([item]);
   }
   return parts;
 }

@@ -138,3 +138,43 @@ it('keeps every fix at 195 km/h', () => {
 it('keeps the driving on both sides of a stretch at 215 km/h', () => {
   expect(buildDriveTrack(new Drive().drive(3000).drive(10_000, 215).drive(3000)).gpsDistanceKm).toBe(16);
 });
+
+describe.each(BEARINGS_DEG)('a wrong position at bearing %i', (bearingDeg) => {
+  it.each([
+    ['before', 179],
+    ['after', 181],
+  ])('adds nothing directly %s a tunnel', (_name, index) => {
+    const drive = new Drive().drive(3000).loseSignal(19, 24_000).drive(2000);
+    const fixes = displaceFixes(drive.fixes, [index, index + 2], 4000, bearingDeg);
+    expect(buildDriveTrack(drive, fixes).gpsDistanceKm).toBe(29);
+  });
+
+  it('adds nothing directly after a garage', () => {
+    const drive = new Drive().drive(2000).loseSignal(30).stand(1).drive(2000);
+    expect(buildDriveTrack(drive, displaceFixes(drive.fixes, [121, 122], 3000, bearingDeg))).toMatchObject({
+      gpsDistanceKm: 4,
+      estimatedKm: 0,
+    });
+  });
+});
+
+it.each<[number, number]>([
+  [0, 1],
+  [0, 3],
+  [20, 22],
+  [20, 28],
+  [52, 55],
+])('adds nothing for fixes %i to %i, 10 s apart and 400 m off, which imply under 200 km/h', (...range) => {
+  const drive = new Drive({ intervalS: 10 }).stand(2).drive(5000).stand(2);
+  expect(buildDriveTrack(drive, displaceFixes(drive.fixes, range, 400)).gpsDistanceKm).toBe(5);
+});
+
+it('keeps a visit that two sparse fixes lead to and two lead back from', () => {
+  const drive = new Drive({ intervalS: 15 }).stand(1).drive(400, 48).stand(7).turn(180).drive(400, 48).stand(1);
+  expect(buildDriveTrack(drive).gpsDistanceKm).toBe(0.8);
+});
+
+it('keeps the fixes of a parked phone after it corrects its position by 80 m', () => {
+  const fixes = displaceFixes(new Drive().drive(2000).stand(20).fixes, [180, Infinity], 80);
+  expect(removeOutliers(fixes).at(-1)).toBe(fixes.at(-1));
+});

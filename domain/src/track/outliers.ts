@@ -1,41 +1,15 @@
 import { MINUTE_MS } from '../format';
 import { type Fix, sliceByTime } from './fix';
 import { getDistanceM, getOffset } from './geometry';
-import { endsOnSameSpot, getDurationMs, getSpan, getSpeedKmh, isSlow, splitFixes, thinFixes } from './motion';
-import { getTrackLengthM, type Segment } from './track-length';
+import { endsOnSameSpot, getDurationMs, getSpeedKmh, isSlow, MIN_MOVEMENT_M, splitItems } from './motion';
+import { compareCredibility, getLink, hasJumpBetween, isTooFast, mergeRuns, type Run, splitIntoRuns } from './runs';
+import type { Segment } from './track-length';
 
-const MAX_SPEED_KMH = 200;
 const CAR_TOP_SPEED_KMH = 260;
-/** Less movement than this is noise. */
-const MIN_TRAVEL_M = 50;
 /** Fixes that keep travelling for longer than this are real, whatever jumps surround them. */
 const MAX_EXCURSION_MS = 5 * MINUTE_MS;
 /** The highest average speed that is believed of a car whose position was frozen from Start. */
 const MAX_FROZEN_START_SPEED_KMH = 50;
-
-/** Consecutive fixes with no jump between them. They are right or wrong together. */
-interface Run extends Segment<Fix> {
-  fixes: Fix[];
-  travelM: number;
-}
-
-function isJump(segment: Segment<Fix>): boolean {
-  return getSpeedKmh(segment) > MAX_SPEED_KMH;
-}
-
-function toRun(fixes: Fix[]): Run {
-  const waypoints = thinFixes(fixes, ({ from, to }) => getDistanceM(from, to) >= MIN_TRAVEL_M);
-  return { ...getSpan(fixes), fixes, travelM: getTrackLengthM(waypoints) };
-}
-
-function splitIntoRuns(fixes: Fix[]): Run[] {
-  return splitFixes(fixes, isJump).map(toRun);
-}
-
-/** Orders the less credible run first. A wrong position tends to stand still, or to be brief. */
-function compareCredibility(a: Run, b: Run): number {
-  return a.travelM - b.travelM || a.fixes.length - b.fixes.length;
-}
 
 /** Returns the length that two segments spend on cancelling each other: 0 if they point the same way. */
 function getBacktrackM(first: Segment<Fix>, second: Segment<Fix>): number {
@@ -44,16 +18,25 @@ function getBacktrackM(first: Segment<Fix>, second: Segment<Fix>): number {
   return Math.hypot(a.eastM, a.northM) + Math.hypot(b.eastM, b.northM) - netM;
 }
 
-/** True when the position jumps away to `run` and back again. */
+/** True when `run`, which is `earlier` or `later`, is the less credible one and travels less than the jump between them. */
+function isContradicted(run: Run, earlier: Run, later: Run): boolean {
+  const isWeaker = compareCredibility(run, run === earlier ? later : earlier) < 0;
+  return isWeaker && isTooFast(getLink(earlier, later)) && run.travelM < getDistanceM(earlier.to, later.from);
+}
+
+/** True when the position jumps away to `run` and back again. A gap may hide one of the two jumps. */
 function isExcursion(previous: Run, run: Run, next: Run): boolean {
-  const entry = { from: previous.to, to: run.from };
-  const exit = { from: run.to, to: next.from };
-  // Once a wrong neighbour is removed, the link across it may be slow enough to be no jump.
-  const isDetached = [entry, exit].every((link) => isJump(link) || getDistanceM(link.from, link.to) > run.travelM);
-  const isSuspect = isDetached && (run.travelM === 0 || getDurationMs(run) <= MAX_EXCURSION_MS);
+  const [entry, exit] = [getLink(previous, run), getLink(run, next)];
+  const isStuck = run.travelM === 0 && [entry, exit].some(isTooFast);
+  if (getDurationMs(run) > MAX_EXCURSION_MS && !isStuck) return false;
+  if (run.jumpOrigin === null) return isContradicted(run, run, next);
+  if (!run.endsWithJump) return isContradicted(run, previous, run);
+
+  // Once a wrong neighbour is removed, a link without a jump shows that a travelling run continues the track.
+  const isDetached = run.travelM === 0 || (hasJumpBetween(previous, run) && hasJumpBetween(run, next));
   // A straight line replaces the run, so the jumps must add more than the run's bends do.
   const bendsM = Math.max(0, run.travelM - getDistanceM(run.from, run.to));
-  return isSuspect && getBacktrackM(entry, exit) > bendsM + MIN_TRAVEL_M;
+  return isDetached && getBacktrackM(entry, exit) > bendsM + MIN_MOVEMENT_M;
 }
 
 /** Removes the least credible excursions first, and never the most credible run. */
@@ -75,12 +58,12 @@ function removeExcursions(runs: Run[]): Run[] {
 function findFreeze(earlier: Run, later: Run): Fix | null {
   let freeze = earlier.to;
   for (const fix of [...earlier.fixes].reverse()) {
-    if (getDistanceM(fix, earlier.to) >= MIN_TRAVEL_M) break;
+    if (getDistanceM(fix, earlier.to) >= MIN_MOVEMENT_M) break;
     freeze = fix;
   }
   const gap = { from: freeze, to: later.from };
   const isPlausibleStart = getDurationMs(gap) > MINUTE_MS && getSpeedKmh(gap) <= MAX_FROZEN_START_SPEED_KMH;
-  const isPlausible = earlier.travelM > 0 ? !isJump(gap) : isPlausibleStart;
+  const isPlausible = earlier.travelM > 0 ? !isTooFast(gap) : isPlausibleStart;
   return isPlausible && later.travelM > 0 ? freeze : null;
 }
 
@@ -89,20 +72,28 @@ function isSpeeding(jump: Segment<Fix>, adjacentRun: Run): boolean {
   return adjacentRun.travelM > 0 && getDurationMs(jump) > MINUTE_MS / 2 && getSpeedKmh(jump) < CAR_TOP_SPEED_KMH;
 }
 
+/** The less credible side of a jump is wrong if it travels less than the jump would add. */
+function isWrongSide(jump: Segment<Fix>, run: Run): boolean {
+  // A phone may also correct its position by a small or slow jump, and then keep it.
+  const [isSmall, isKept] = [endsOnSameSpot(jump), getDurationMs(run) > MINUTE_MS];
+  const isCorrection = isTooFast(jump) ? isSmall && isKept : isSmall || isKept;
+  return run.travelM < getDistanceM(jump.from, jump.to) && !isCorrection && !isSpeeding(jump, run);
+}
+
 /** Resolves a jump that the position does not return from. */
 function joinRuns(earlier: Run, later: Run): Run {
-  const jump = { from: earlier.to, to: later.from };
-  if (!isJump(jump)) return toRun([...earlier.fixes, ...later.fixes]);
+  const runs = [earlier, later];
+  const jump = getLink(earlier, later);
+  if (!hasJumpBetween(earlier, later)) return mergeRuns(runs);
 
-  const freeze = findFreeze(earlier, later);
-  if (freeze) return toRun([...sliceByTime(earlier.fixes, -Infinity, freeze.timestampMs), ...later.fixes]);
+  const freeze = isTooFast(jump) ? findFreeze(earlier, later) : null;
+  if (freeze) return mergeRuns(runs, [...sliceByTime(earlier.fixes, -Infinity, freeze.timestampMs), ...later.fixes]);
 
-  // A run that travels less than the jump would add is wrong.
   const [weaker, stronger] = compareCredibility(earlier, later) < 0 ? [earlier, later] : [later, earlier];
-  if (weaker.travelM < getDistanceM(jump.from, jump.to) && !isSpeeding(jump, weaker)) return stronger;
+  if (isWrongSide(jump, weaker)) return stronger;
 
   // Both runs are real, so the track continues at the first fix that is within reach.
-  return toRun([...earlier.fixes, ...later.fixes.filter((fix) => !isJump({ from: earlier.to, to: fix }))]);
+  return mergeRuns(runs, [...earlier.fixes, ...later.fixes.filter((to) => !isTooFast({ from: earlier.to, to }))]);
 }
 
 /** A first fix that lies elsewhere and long before the second is a position from the phone's cache. */
@@ -113,6 +104,9 @@ function removeCachedFirstFix(fixes: Fix[]): Fix[] {
 
 /** Removes wrong fixes from `sortedFixes`, so that no two consecutive ones imply more than 200 km/h. */
 export function removeOutliers(sortedFixes: Fix[]): Fix[] {
-  const runs = splitIntoRuns(removeExcursions(splitIntoRuns(sortedFixes)).flatMap((run) => run.fixes));
-  return runs.length === 0 ? [] : removeCachedFirstFix(runs.reduce(joinRuns).fixes);
+  // Wrong fixes raise the surrounding speed, so some jumps show only in a second pass.
+  const remainingFixes = removeExcursions(splitIntoRuns(sortedFixes)).flatMap((run) => run.fixes);
+  const runs = removeExcursions(splitIntoRuns(remainingFixes));
+  const mergedRuns = splitItems(runs, ({ from, to }) => hasJumpBetween(from, to)).map((part) => mergeRuns(part));
+  return runs.length === 0 ? [] : removeCachedFirstFix(mergedRuns.reduce(joinRuns).fixes);
 }

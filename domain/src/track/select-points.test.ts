@@ -74,3 +74,21 @@ it('adds no curve where a fix lies on each corner', () => {
   const drive = new Drive({ intervalS: 10 }).drive(500).turn(90).drive(500).turn(90).drive(500);
   expect(getTrackLengthM(buildDriveTrack(drive).points)).toBeCloseTo(1500, 0);
 });
+
+describe.each([null, 5, 20])('with accuracy %s, the length is within 1 percent', (accuracyM) => {
+  function getErrorPercent(drive: Drive): number {
+    return Math.abs(getTrackLengthM(buildDriveTrack(drive).points) / getTrackLengthM(drive.fixes) - 1) * 100;
+  }
+
+  it('through 12 hairpin bends', () => {
+    const drive = new Drive({ accuracyM });
+    for (let index = 0; index < 12; index++) driveArc(drive.drive(200 + 7 * index, 45), 12, 170 * (-1) ** index, 18);
+    expect(getErrorPercent(drive.drive(200))).toBeLessThan(1);
+  });
+
+  it('through 10 roundabouts', () => {
+    const drive = new Drive({ accuracyM });
+    for (let index = 0; index < 10; index++) driveArc(drive.drive(400 + 7 * index, 50), 20, -270, 25);
+    expect(getErrorPercent(drive.drive(200))).toBeLessThan(1);
+  });
+});

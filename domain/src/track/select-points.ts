@@ -5,26 +5,39 @@ import { getDurationMs, getScatterM, getSpan, isSlow, thinFixes } from './motion
 import { listSegments, type Segment } from './track-length';
 import { type Bend, insertIntoBends } from './turns';
 
-/** What a car covers in 10 s at 10 km/h. Closer points add more noise than shape. */
-const MIN_SPACING_M = 28;
-/** Sparse fixes cut corners already, so fewer of them can be spared. */
-const MIN_SPARSE_SPACING_M = 20;
+/** Close enough to follow a roundabout or a hairpin bend. */
+const MIN_DRIVING_SPACING_M = 15;
+/** The position wanders while the car is slow, so closer points would add more noise than shape. */
+const MIN_SLOW_SPACING_M = 40;
+/** Longer than a hairpin bend takes. */
+const DRIVING_WINDOW_MS = 20 * SECOND_MS;
 const MAX_SPACING_M = 50;
 const MAX_INTERVAL_MS = 10 * SECOND_MS;
 const MIN_CORNER_DEG = 60;
 /** Between fixes this far apart in time, a straight line is measurably shorter than the road. */
 const MIN_SPARSE_INTERVAL_MS = 4 * SECOND_MS;
 /** The share of a bend's turn that gives the road's length: 0.29 for a circular arc and 1 for a sharp corner. */
-const CURVE_TURN_SHARE = 0.35;
+const CURVE_TURN_SHARE = 0.4;
 const MIN_CURVE_DEG = 5;
+
+function exceedsScatter(segment: Segment<Fix>): boolean {
+  return getDistanceM(segment.from, segment.to) > Math.max(MIN_SLOW_SPACING_M, getScatterM(segment));
+}
+
+/** True when the car drives both in the 20 s before `fix` and in the 20 s after it. */
+function isDrivingAt(fixes: Fix[], fix: Fix): boolean {
+  const { from, to } = getSpan(
+    sliceByTime(fixes, fix.timestampMs - DRIVING_WINDOW_MS, fix.timestampMs + DRIVING_WINDOW_MS),
+  );
+  return listSegments([from, fix, to]).every(exceedsScatter);
+}
 
 /** Keeps fixes that are too far apart to differ by noise alone. */
 function spaceFixes(fixes: Fix[]): Fix[] {
-  const isSparse = getDurationMs(getSpan(fixes)) / fixes.length >= MIN_SPARSE_INTERVAL_MS;
-  const minSpacingM = isSparse ? MIN_SPARSE_SPACING_M : MIN_SPACING_M;
   return thinFixes(fixes, (segment) => {
-    const minDistanceM = Math.max(minSpacingM, getScatterM(segment));
-    return getDurationMs(segment) > 0 && getDistanceM(segment.from, segment.to) > minDistanceM;
+    const { from, to } = segment;
+    if (getDurationMs(segment) === 0 || getDistanceM(from, to) <= MIN_DRIVING_SPACING_M) return false;
+    return exceedsScatter(segment) || (isDrivingAt(fixes, from) && isDrivingAt(fixes, to));
   });
 }
 
@@ -66,7 +79,7 @@ function interpolateCurve(fixes: Fix[], bend: Bend): Fix | null {
   const slope = Math.sign(bend.entryTurnDeg) * Math.tan(toRadians(turnDeg * CURVE_TURN_SHARE));
   const { eastM, northM } = getOffset(bend.from, bend.to);
   const position = addOffset(bend.from, { eastM: (eastM - northM * slope) / 2, northM: (northM + eastM * slope) / 2 });
-  return { ...position, timestampMs: bend.from.timestampMs + Math.round(getDurationMs(bend) / 2), accuracyM: null };
+  return { ...bend.from, ...position, timestampMs: bend.from.timestampMs + Math.round(getDurationMs(bend) / 2) };
 }
 
 /** Chooses the track points of a stretch without gaps. A phone that never leaves its scatter gets one point. */
@@ -76,7 +89,7 @@ export function selectPoints(fixes: Fix[]): Fix[] {
   const lastFix = getSpan(fixes).to;
   if (lastFix.timestampMs > getSpan(spacedFixes).to.timestampMs) spacedFixes.push(lastFix);
 
-  const withCorners = insertIntoBends(spacedFixes, (bend) => findCornerFix(fixes, bend));
-  const laterPoints = listSegments(withCorners).flatMap((segment) => subdivideSegment(fixes, segment));
-  return insertIntoBends([getSpan(fixes).from, ...laterPoints], (bend) => interpolateCurve(fixes, bend));
+  const laterPoints = listSegments(spacedFixes).flatMap((segment) => subdivideSegment(fixes, segment));
+  const points = [getSpan(fixes).from, ...laterPoints];
+  return insertIntoBends(points, (bend) => findCornerFix(fixes, bend) ?? interpolateCurve(fixes, bend));
 }

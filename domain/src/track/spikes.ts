@@ -24,7 +24,7 @@ function isSpike(fix: Fix, index: number, fixes: Fix[]): boolean {
 
 /**
  * Removes each single fix that implies a dash away and back at twice the surrounding speed.
- * With fixes 10 s apart, an error of 500 m stays under the 200 km/h limit.
+ * Such a fix can be too close to the road to make a jump, and still add 100 m.
  */
 export function removeSpikes(sortedFixes: Fix[]): Fix[] {
   return sortedFixes.filter((fix, index) => !isSpike(fix, index, sortedFixes));

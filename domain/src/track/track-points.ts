@@ -1,16 +1,9 @@
-import { SECOND_MS } from '../format';
 import type { TrackPoint } from '../records';
 import { type Fix, sliceByTime } from './fix';
-import { endsOnSameSpot, getDurationMs, getSpan, splitFixes } from './motion';
+import { dampJitter } from './jitter';
+import { endsOnSameSpot, getSpan, isGap, splitItems } from './motion';
 import { selectPoints } from './select-points';
 import type { Standstill } from './standstills';
-import type { Segment } from './track-length';
-
-const MAX_FIX_INTERVAL_MS = 30 * SECOND_MS;
-
-function isGap(segment: Segment<Fix>): boolean {
-  return getDurationMs(segment) > MAX_FIX_INTERVAL_MS && !endsOnSameSpot(segment);
-}
 
 function toTrackPoint({ lat, lng, timestampMs, accuracyM }: Fix, isAfterGap: boolean): TrackPoint {
   return { lat, lng, timestampMs, accuracyM, isAfterGap };
@@ -18,8 +11,8 @@ function toTrackPoint({ lat, lng, timestampMs, accuracyM }: Fix, isAfterGap: boo
 
 /** A leg is the driving between two standstills. */
 function buildLegPoints(fixes: Fix[]): TrackPoint[] {
-  return splitFixes(fixes, isGap).flatMap((part, partIndex) =>
-    selectPoints(part).map((fix, index) => toTrackPoint(fix, partIndex > 0 && index === 0)),
+  return splitItems(fixes, isGap).flatMap((part, partIndex) =>
+    selectPoints(dampJitter(part)).map((fix, index) => toTrackPoint(fix, partIndex > 0 && index === 0)),
   );
 }
 
@@ -32,7 +25,8 @@ export function buildTrackPoints(fixes: Fix[], standstills: Standstill[]): Track
   standstills.forEach((standstill, index) => {
     const arrival = getSpan(getSpan(legs).to).to;
     const departureMs = standstill.to.timestampMs;
-    const isAfterGap = !endsOnSameSpot(standstill);
+    // No departure follows the last fix: the car is still where it arrived.
+    const isAfterGap = standstill.to !== fixes.at(-1) && !endsOnSameSpot(standstill);
     const departure = toTrackPoint(isAfterGap ? standstill.to : { ...arrival, timestampMs: departureMs }, isAfterGap);
     const legFixes = sliceByTime(fixes, departureMs + 1, standstills[index + 1]?.from.timestampMs ?? Infinity);
     legs.push([departure, ...buildLegPoints([departure, ...legFixes]).slice(1)]);
