@@ -39,8 +39,14 @@ describe('acceptSuggestions', () => {
     expect(acceptAndFind('suggestion', TOLL)).toEqual({ ...TOLL, status: 'accepted' });
   });
 
+  it('dates the expense on the day to which its trip was moved', () => {
+    const expense = acceptAndFind('expense', { ...TOLL, passedAt: '2026-05-01T06:05:00.000Z' });
+    expect(expense).toMatchObject({ date: '2026-05-04' });
+  });
+
   it('dates the expense by the passage in Oslo time', () => {
-    expect(acceptAndFind('expense', { ...TOLL, passedAt: '2026-05-04T22:10:00.000Z' })).toMatchObject({
+    const trip = buildTrip({ startedAt: '2026-05-04T21:50:00.000Z', endedAt: '2026-05-04T22:30:00.000Z' });
+    expect(acceptAndFind('expense', { ...TOLL, passedAt: '2026-05-04T22:10:00.000Z' }, trip)).toMatchObject({
       date: '2026-05-05',
     });
   });

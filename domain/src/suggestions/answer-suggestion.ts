@@ -1,6 +1,6 @@
 import type { RateTables } from '../allowance';
 import { createExpense } from '../expenses';
-import { toOsloDate } from '../format';
+import { alignToTripDate, toOsloDate } from '../format';
 import { type ChangeSet, type Expense, type Suggestion, tagRecords, type Trip, type TripAggregate } from '../records';
 import { reviseTrip, setFerryKm, sumFerryKm } from '../trips';
 import { LIMITS } from '../validation';
@@ -39,7 +39,7 @@ function createSuggestedExpense(trip: Trip, suggestion: Suggestion, amountNok: n
     ...createExpense(trip, deriveExpenseId(id)),
     kind: kind === 'ferry' ? 'ferry' : 'toll',
     amountNok,
-    date: toOsloDate(passedAt ?? trip.startedAt),
+    date: toOsloDate(alignToTripDate(passedAt ?? trip.startedAt, trip)),
     note: label,
     fromSuggestion: true,
     tollPointId,

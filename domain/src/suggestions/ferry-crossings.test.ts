@@ -25,6 +25,12 @@ describe('a ferry crossing', () => {
     expect(listMatches(route)).toMatchObject([{ ferryKm: 8, isUncertain: false }]);
   });
 
+  it('is found when the signal returns outside the radius of the far quay', () => {
+    const landing = { northM: 13_000, eastM: 400, speedKmh: 12, isGap: true };
+    const route = [{ northM: 0 }, { northM: 5000 }, landing, { northM: 13_000, eastM: 5000 }];
+    expect(listMatches(route)).toMatchObject([{ ferryKm: 8 }]);
+  });
+
   it('is found in each direction of a round trip', () => {
     const route = [...FERRY_ROUTE, { northM: 13_000 }, { northM: 5000, speedKmh: 24 }, { northM: 0 }];
     expect(listMatches(route).map(({ label }) => label)).toEqual(['Sørkaia – Nordkaia', 'Nordkaia – Sørkaia']);

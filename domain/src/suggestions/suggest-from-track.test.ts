@@ -63,6 +63,7 @@ describe('estimatedNok', () => {
     ['Monday 06:30', '2026-05-04T04:30:00.000Z', 47],
     ['Monday 08:59', '2026-05-04T06:59:00.000Z', 47],
     ['Monday 09:00', '2026-05-04T07:00:00.000Z', 38],
+    ['Ascension Day 08:00', '2026-05-14T06:00:00.000Z', 38],
     ['Saturday 08:00', '2026-05-09T06:00:00.000Z', 38],
   ])('on %s in Oslo (%s) is %i', (_, startedAt, expectedNok) => {
     const track = buildRouteTrack([{ northM: 0 }, { northM: 200 }], { startedAt });

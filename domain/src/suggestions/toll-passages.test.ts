@@ -54,10 +54,24 @@ describe('a station with a heading', () => {
   });
 
   it.each([
-    [15, false],
-    [40, true],
+    [9, false],
+    [11, true],
+    [29, true],
   ])('passed at %i m, has isUncertain %s', (eastM, isUncertain) => {
     expect(listMatches(shiftEast(DRIVE_NORTH, eastM), [TWO_WAY])).toMatchObject([{ isUncertain }]);
+  });
+
+  it.each([
+    [5, 0],
+    [25, 1],
+    [null, 1],
+  ])('passed at 40 m with accuracy %s, has %i matches', (accuracyM, expectedCount) => {
+    const track = buildRouteTrack(shiftEast(DRIVE_NORTH, 40)).map((point) => ({ ...point, accuracyM }));
+    expect(matchTrack(track, [], [TWO_WAY]).matches).toHaveLength(expectedCount);
+  });
+
+  it('matches a segment of 220 m that cuts a bend 40 m from it', () => {
+    expect(listMatches(shiftEast([{ northM: -110 }, { northM: 110 }], 40), [TWO_WAY], 220)).toHaveLength(1);
   });
 
   it('ignores a trip that ends 30 m before it', () => {

@@ -8,14 +8,15 @@ const PLAZA_LENGTH_M = 150;
 /** The travel heading is measured between points this far before and after the station, which evens out GPS noise. */
 const HEADING_BASELINE_M = 25;
 const MAX_HEADING_ERROR_DEG = 45;
-
-/** A tunnel bends away from its gap's straight line, so a gap gets a corridor that widens with its length. */
-const GAP_CORRIDOR_RATIO = 0.1;
-const MAX_GAP_CORRIDOR_M = 500;
 const MAX_GAP_HEADING_ERROR_DEG = 60;
 
-/** Further from the station than this, and than twice its accuracy, the track may be on a road beside the tolled one. */
-const MAX_CERTAIN_DISTANCE_M = 20;
+/** From a station to the outer lanes of its road. */
+const ROAD_HALF_WIDTH_M = 10;
+/** A phone on a road is seldom further from it than this many times its stated accuracy. */
+const MAX_ERROR_RATIO = 1.5;
+const ASSUMED_ACCURACY_M = 15;
+/** In a bend, the road lies up to this share of a segment's length from it. */
+const CORNER_CUT_RATIO = 1 / 3;
 
 function hasHeading({ headingDeg }: TollPoint): boolean {
   return typeof headingDeg === 'number';
@@ -32,8 +33,16 @@ function getTravelHeadingDeg(track: TrackPoint[], { segmentIndex, nearestPoint }
   return getBearingDeg(findBaselineEnd(segmentIndex, -1), findBaselineEnd(segmentIndex + 1, 1));
 }
 
-function isWithinCorridor({ tollPoint, from, to, distanceM }: Approach): boolean {
-  return distanceM <= Math.max(tollPoint.radiusM, getDistanceM(from, to) * GAP_CORRIDOR_RATIO);
+function getMaxErrorM({ from, to }: Approach): number {
+  return MAX_ERROR_RATIO * Math.max(from.accuracyM ?? ASSUMED_ACCURACY_M, to.accuracyM ?? ASSUMED_ACCURACY_M);
+}
+
+/** True when accurate fixes place the track on another road, in the outer half of the station's radius. */
+function isBesideRoad(approach: Approach): boolean {
+  const { tollPoint, from, to, distanceM } = approach;
+  if (to.isAfterGap || to.accuracyM === null) return false;
+  const cornerCutM = getDistanceM(from, to) * CORNER_CUT_RATIO;
+  return distanceM > Math.max(tollPoint.radiusM / 2, cornerCutM, ROAD_HALF_WIDTH_M + getMaxErrorM(approach));
 }
 
 /** True when the segment crosses the line across the road at the station, along the road and in a charged direction. */
@@ -51,7 +60,7 @@ function crossesGate(track: TrackPoint[], approach: Approach, headingDeg: number
 
 function isCharged(track: TrackPoint[], approach: Approach): boolean {
   const headingDeg = approach.tollPoint.headingDeg ?? null;
-  return isWithinCorridor(approach) && (headingDeg === null || crossesGate(track, approach, headingDeg));
+  return headingDeg === null || (!isBesideRoad(approach) && crossesGate(track, approach, headingDeg));
 }
 
 /** Only a gate crossing has a reliable heading; within a plain radius, the car may be manoeuvring. */
@@ -71,16 +80,16 @@ function isSamePassage(track: TrackPoint[], first: Approach, second: Approach): 
   return staysAtPlaza && !hasTurnedAround(track, first, second);
 }
 
-export function isUncertainPassage({ tollPoint, to, distanceM }: Approach): boolean {
-  if (to.isAfterGap) return true;
-  const isBesideRoad = distanceM > Math.max(MAX_CERTAIN_DISTANCE_M, 2 * (to.accuracyM ?? 0));
-  return isBesideRoad && hasHeading(tollPoint);
+/** True on a gap, and where the track is too far from the station to rule out a road beside the tolled one. */
+export function isUncertainPassage(approach: Approach): boolean {
+  const { tollPoint, to, distanceM } = approach;
+  return to.isAfterGap || (hasHeading(tollPoint) && distanceM > Math.max(ROAD_HALF_WIDTH_M, getMaxErrorM(approach)));
 }
 
 /** Returns one approach per passage of a toll plaza: that of the station nearest to the track. */
 export function findTollPassages(track: TrackPoint[], stations: TollPoint[]): Approach[] {
   const passages: Approach[] = [];
-  for (const approach of listApproaches(track, stations, MAX_GAP_CORRIDOR_M)) {
+  for (const approach of listApproaches(track, stations)) {
     if (!isCharged(track, approach)) continue;
     const lastPassage = passages.at(-1);
     if (!lastPassage || !isSamePassage(track, lastPassage, approach)) passages.push(approach);

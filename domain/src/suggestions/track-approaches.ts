@@ -1,8 +1,12 @@
 import type { Position, TollPoint, TrackPoint } from '../records';
-import { addOffset, getBounds, interpolatePosition, projectOntoSegment } from '../track';
+import { addOffset, getBounds, getDistanceM, interpolatePosition, projectOntoSegment } from '../track';
 
 /** Segments per bounding box. One box test per toll point stands in for this many projections. */
 const SECTION_SEGMENT_COUNT = 128;
+
+/** The real route bends away from a gap's straight line, so a gap gets a corridor that widens with its length. */
+const GAP_CORRIDOR_RATIO = 0.1;
+const MAX_GAP_CORRIDOR_M = 500;
 
 /** The point of one track segment that is nearest to a toll point. */
 export interface Approach {
@@ -27,9 +31,9 @@ function interpolatePoint(from: TrackPoint, to: TrackPoint, fraction: number): T
   return { ...to, ...interpolatePosition(from, to, fraction), timestampMs };
 }
 
-/** Lists, in track order, each segment that comes within a toll point's radius, or within `gapReachM` if it is a gap. */
-export function listApproaches(track: TrackPoint[], tollPoints: TollPoint[], gapReachM = 0): Approach[] {
-  const marginM = Math.max(gapReachM, ...tollPoints.map((tollPoint) => tollPoint.radiusM));
+/** Lists, in track order, each segment that comes within a toll point's radius, or whose corridor holds the point. */
+export function listApproaches(track: TrackPoint[], tollPoints: TollPoint[]): Approach[] {
+  const marginM = Math.max(MAX_GAP_CORRIDOR_M, ...tollPoints.map((tollPoint) => tollPoint.radiusM));
   const approaches: Approach[] = [];
   let nearbyTollPoints: TollPoint[] = [];
 
@@ -40,9 +44,10 @@ export function listApproaches(track: TrackPoint[], tollPoints: TollPoint[], gap
       const section = track.slice(segmentIndex, segmentIndex + SECTION_SEGMENT_COUNT + 1);
       nearbyTollPoints = listTollPointsAround(section, tollPoints, marginM);
     }
+    const corridorM = to.isAfterGap ? Math.min(MAX_GAP_CORRIDOR_M, getDistanceM(from, to) * GAP_CORRIDOR_RATIO) : 0;
     for (const tollPoint of nearbyTollPoints) {
       const { distanceM, fraction } = projectOntoSegment(tollPoint, from, to);
-      if (distanceM > Math.max(tollPoint.radiusM, to.isAfterGap ? gapReachM : 0)) continue;
+      if (distanceM > Math.max(tollPoint.radiusM, corridorM)) continue;
       const nearestPoint = interpolatePoint(from, to, fraction);
       approaches.push({ tollPoint, segmentIndex, from, to, nearestPoint, distanceM });
     }
