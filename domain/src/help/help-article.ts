@@ -1,5 +1,13 @@
 /** In the order in which Help lists them. */
-export const HELP_TOPIC_IDS = ['workTravel', 'claimContents', 'taxFreePart', 'recording', 'automation'] as const;
+export const HELP_TOPIC_IDS = [
+  'monthlyReport',
+  'workTravel',
+  'tolls',
+  'claimContents',
+  'taxFreePart',
+  'recording',
+  'automation',
+] as const;
 
 export type HelpArticleId = (typeof HELP_TOPIC_IDS)[number] | 'privacy' | 'credits';
 

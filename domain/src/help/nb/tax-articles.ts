@@ -56,7 +56,7 @@ export const claimContents: HelpArticle = {
     {
       heading: 'Dette fyller du ut',
       paragraphs: [
-        'Veilogg registrerer datoer, steder og distanse. Du legger til formål, passasjerer og en merknad til ruten hvis du kjørte en omvei. Vær konkret: «Byggemøte hos Eksempel Bygg» sier mer enn «Møte».',
+        'Veilogg registrerer datoer, steder og avstand. Du legger til formål, passasjerer og en merknad til ruten hvis du kjørte en omvei. Vær konkret: «Byggemøte hos Eksempel Bygg» sier mer enn «Møte».',
       ],
     },
     {

@@ -5,7 +5,9 @@ import { type IconName, ListRow } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
 
 const ARTICLE_ICONS: Record<HelpArticleId, IconName> = {
+  monthlyReport: 'paper-plane-outline',
   workTravel: 'briefcase-outline',
+  tolls: 'boat-outline',
   claimContents: 'document-text-outline',
   taxFreePart: 'pie-chart-outline',
   recording: 'battery-half-outline',
