@@ -8,7 +8,7 @@ export const SCENES: Scene[] = [
       await phone.pressControl(/^6 /);
       await phone.waitForText(review.needsAnswer);
       await phone.captureScreen('review');
-      await phone.fillField(review.purpose, 'Befaring');
+      await phone.fillField(phone.texts.trips.fields.purpose, 'Befaring');
       await phone.pressControl(review.showTrips);
       await phone.captureScreen('review-trips');
       await phone.pressControl(review.confirmAll);

@@ -48,6 +48,8 @@ export const SCENES: Scene[] = [
       await phone.captureScreen('suggestion-markers');
       await capturePanel(phone, 'suggestions');
       await phone.pressControl(phone.texts.suggestions.acceptCertain);
+      await phone.waitForText(phone.texts.suggestions.askAmount);
+      await capturePanel(phone, 'suggestions-accepted');
       await phone.pressControl(/, .*Ring Vest/);
       await phone.captureScreen('price-hints');
     },

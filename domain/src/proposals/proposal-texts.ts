@@ -1,5 +1,5 @@
 import { findNearestFavourite } from '../favourites';
-import { formatDayAndMonth } from '../format';
+import { formatDayAndMonth, toOsloDate } from '../format';
 import type { Favourite, Language } from '../records';
 import { formatAddress, getStartPlace, isSamePlace } from '../trips';
 import type { Proposal } from './propose-details';
@@ -47,4 +47,10 @@ export function formatGroupRoute({ items }: ReviewGroup, favourites: Favourite[]
     (stop) => findNearestFavourite(stop, favourites)?.name ?? formatAddress(stop.address, language),
   );
   return names.join(isOneWay ? ' → ' : ' ⇄ ');
+}
+
+/** Returns "9 June", or "2 June – 9 June" for a group with several dates. */
+export function formatGroupDates({ items }: ReviewGroup, language: Language): string {
+  const dates = items.map(({ trip }) => formatDayAndMonth(toOsloDate(trip.startedAt), language));
+  return [...new Set([dates[0], dates.at(-1)])].join(' – ');
 }

@@ -9,7 +9,7 @@ import {
 } from '../../test/builders';
 import { buildDraft, REVERSED_ROUTE } from '../../test/proposal-fixtures';
 import { answerGroup, saveConfirmations } from './confirm-groups';
-import { formatGroupRoute } from './proposal-texts';
+import { formatGroupDates, formatGroupRoute } from './proposal-texts';
 import { listReviewGroups } from './review-groups';
 import { undoConfirmations } from './undo-confirmations';
 
@@ -114,5 +114,15 @@ describe('undoConfirmations', () => {
   it('skips a trip that was reported since', () => {
     const reportedTrip = { ...trip, state: 'reported', reportId: createTestId() };
     expect(undoConfirmations(confirmations, [reportedTrip], createTestId)).toEqual({ upserts: [], deletions: [] });
+  });
+});
+
+describe('formatGroupDates', () => {
+  it.each([
+    ['2026-05-12T10:00:00.000Z', '12 May'],
+    ['2026-05-19T10:00:00.000Z', '12 May – 19 May'],
+  ])('describes a group whose last trip starts at %s', (startedAt, expectedText) => {
+    const [group] = listGroups({ trips: [DRAFT, buildDraft({ startedAt })] });
+    expect(formatGroupDates(group, 'en')).toBe(expectedText);
   });
 });

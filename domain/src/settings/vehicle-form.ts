@@ -24,7 +24,7 @@ export function applyVehicleForm(vehicle: Vehicle, values: VehicleFormValues): F
 }
 
 /** Puts the default vehicle first. Edits on two devices can leave none or several marked; `regNo` then decides. */
-export function sortVehicles(vehicles: Vehicle[]): Vehicle[] {
+function sortVehicles(vehicles: Vehicle[]): Vehicle[] {
   return [...vehicles].sort((a, b) => Number(b.isDefault) - Number(a.isDefault) || (a.regNo < b.regNo ? -1 : 1));
 }
 

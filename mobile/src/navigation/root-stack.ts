@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { CalendarMonth } from '@veilogg/domain/records';
+import type { CalendarMonth, Period } from '@veilogg/domain/records';
 import type { LogbookFilter } from '@veilogg/domain/trips';
 import type { AccountParamList } from '../features/account/routes';
 import type { AuthParamList } from '../features/auth/routes';
@@ -15,7 +15,7 @@ import type { TripsParamList } from '../features/trips/routes';
 export type TabParamList = {
   Home: undefined;
   Logbook: { month?: CalendarMonth; filter?: LogbookFilter } | undefined;
-  Reports: { month?: CalendarMonth } | undefined;
+  Reports: { period: Period } | undefined;
   Settings: undefined;
 };
 

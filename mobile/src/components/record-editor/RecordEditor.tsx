@@ -6,16 +6,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import type { Control, DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommitChanges } from '../../database/hooks/use-commit-changes';
-import {
-  Button,
-  IconButton,
-  QueryScreen,
-  Screen,
-  useConfirm,
-  useDiscardGuard,
-  useSaveErrorToast,
-  useValidatedForm,
-} from '../ui';
+import { Button, QueryScreen, Screen, useConfirm, useDiscardGuard, useSaveErrorToast, useValidatedForm } from '../ui';
 
 interface Deletion {
   /** The record's name in the confirmation. */
@@ -64,17 +55,18 @@ function RecordForm<EditedRecord extends SyncedRecord, Values extends FieldValue
   }
 
   const deleteButton = buildDeletion && record.updatedAt !== UNSAVED && (
-    <IconButton
+    <Button
+      variant="destructiveText"
       icon="trash-outline"
       label={t('delete')}
-      color="error"
       onPress={() => void deleteRecord(buildDeletion(record))}
     />
   );
   const saveButton = <Button label={t('save')} isLoading={commit.isPending} onPress={form.handleSubmit(saveRecord)} />;
   return (
-    <Screen title={title} headerRight={deleteButton} footer={saveButton}>
+    <Screen title={title} footer={saveButton}>
       {children(form.control, record)}
+      {deleteButton}
     </Screen>
   );
 }

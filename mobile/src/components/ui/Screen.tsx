@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../theme';
 import { DEFAULT_KEYBOARD_CLEARANCE, KeyboardClearanceContext } from './keyboard-clearance';
@@ -10,15 +14,19 @@ import { PushedHeader, TabHeader } from './ScreenHeader';
 interface ScreenProps {
   /** Large in a tab; centred beside a back button in a pushed screen. Without it there is no header. */
   title?: string;
+  /** One line below the title of a pushed screen. */
+  subtitle?: string;
   headerRight?: ReactNode;
   /** Pinned below the content, and above the keyboard while that is open. */
   footer?: ReactNode;
   /** Pass false when `children` hold their own list, and give that list `SCREEN_CONTENT_STYLE`. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
-export function Screen({ title, headerRight, footer, isScrollable = true, children }: ScreenProps): ReactElement {
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, subtitle, headerRight, footer, isScrollable = true, scrollViewRef, children } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
@@ -37,9 +45,10 @@ export function Screen({ title, headerRight, footer, isScrollable = true, childr
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
       <View style={styles.column}>
-        {title !== undefined && <Header title={title} trailing={headerRight} />}
+        {title !== undefined && <Header title={title} subtitle={subtitle} trailing={headerRight} />}
         {isScrollable ? (
           <KeyboardAwareScrollView
+            ref={scrollViewRef}
             bottomOffset={keyboardClearance + (footer ? footerHeight : 0)}
             keyboardShouldPersistTaps="handled"
             onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}

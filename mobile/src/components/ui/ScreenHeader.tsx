@@ -9,6 +9,7 @@ import { Row } from './Layout';
 
 interface HeaderProps {
   title: string;
+  subtitle?: string;
   trailing?: ReactNode;
 }
 
@@ -18,14 +19,21 @@ export function BackButton({ onPress }: { onPress: () => void }): ReactElement {
   return <IconButton icon={icon} label={t('back')} color="text" onPress={onPress} />;
 }
 
-export function PushedHeader({ title, trailing }: HeaderProps): ReactElement {
+export function PushedHeader({ title, subtitle, trailing }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Row gap="xs" style={styles.pushed}>
       <BackButton onPress={navigation.goBack} />
-      <AppText role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondary" align="center" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
       <View style={styles.trailing}>{trailing}</View>
     </Row>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
@@ -9,12 +9,13 @@ interface SectionProps {
   /** Shown to the right of the title. */
   trailing?: ReactNode;
   footnote?: string;
+  onLayout?: ViewProps['onLayout'];
   children: ReactNode;
 }
 
-export function Section({ title, trailing, footnote, children }: SectionProps): ReactElement {
+export function Section({ title, trailing, footnote, onLayout, children }: SectionProps): ReactElement {
   return (
-    <Column gap="sm" style={styles.section}>
+    <Column gap="sm" onLayout={onLayout} style={styles.section}>
       <Row justify="space-between" isWrapping gap="xs" style={styles.inset}>
         <AppText role="heading" variant="heading">
           {title}

@@ -10,6 +10,7 @@ export const en = {
   done: 'Done',
   retry: 'Try again',
   save: 'Save',
+  showMore: 'Show {{rowCount}} more',
   undo: 'Undo',
   openSettings: 'Open settings',
   loading: 'Loading',

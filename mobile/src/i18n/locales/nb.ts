@@ -12,6 +12,7 @@ export const nb: typeof en = {
   done: 'Ferdig',
   retry: 'Prøv igjen',
   save: 'Lagre',
+  showMore: 'Vis {{rowCount}} til',
   undo: 'Angre',
   openSettings: 'Åpne innstillinger',
   loading: 'Laster',

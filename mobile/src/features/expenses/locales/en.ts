@@ -3,7 +3,7 @@ export const en = {
   list: {
     title: 'Expenses',
     add: 'Add expense',
-    blankAmount: 'No amount',
+    blankAmount: 'Amount missing',
     notClaimed: 'The expenses of a private trip are not claimed.',
   },
   editor: {

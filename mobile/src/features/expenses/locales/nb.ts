@@ -5,8 +5,8 @@ export const nb: typeof en = {
   list: {
     title: 'Utlegg',
     add: 'Legg til utlegg',
-    blankAmount: 'Uten beløp',
-    notClaimed: 'Utlegg på en privat tur kreves ikke dekket.',
+    blankAmount: 'Mangler beløp',
+    notClaimed: 'Utlegg på en privat tur blir ikke med i rapporten.',
   },
   editor: {
     title: 'Utlegg',

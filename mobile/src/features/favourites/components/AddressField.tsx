@@ -15,11 +15,12 @@ interface AddressFieldProps<Values extends FieldValues> extends ControlProps<Val
   placeholder?: string;
   /** Suggested before the server's addresses, and offline too. */
   favourites?: Favourite[];
+  onPick?: (place: Place) => void;
 }
 
 /** Edits a `Place`. Typing clears its coordinates; choosing a suggestion sets them. */
 export function AddressField<Values extends FieldValues>(props: AddressFieldProps<Values>): ReactElement {
-  const { control, name, label, hint, placeholder, favourites = [] } = props;
+  const { control, name, label, hint, placeholder, favourites = [], onPick } = props;
   const {
     field: { value, onChange, ref },
     fieldState,
@@ -45,6 +46,7 @@ export function AddressField<Values extends FieldValues>(props: AddressFieldProp
     Keyboard.dismiss();
     setIsEditing(false);
     onChange({ address, lat, lng });
+    onPick?.({ address, lat, lng });
   }
 
   return (

@@ -2,10 +2,11 @@ import { searchFavourites } from '@veilogg/domain/favourites';
 import { type Favourite, FAVOURITE_KINDS } from '@veilogg/domain/records';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ListCard, QueryView, SearchInput, Section } from '../../../components/ui';
+import { EmptyState, ExpandableList, QueryView, SearchInput, Section } from '../../../components/ui';
 import { useRecords } from '../../../database/hooks/use-records';
 
-const PAGE_SIZE = 30;
+/** The screen or sheet around the list scrolls, so it cannot hold a virtualised list. */
+const INITIAL_ROW_COUNT = 30;
 
 interface FavouriteListProps {
   /** Must return an element with a key. */
@@ -14,20 +15,6 @@ interface FavouriteListProps {
 
 interface LoadedListProps extends FavouriteListProps {
   favourites: Favourite[];
-}
-
-/** Renders a page at a time, because the screen or sheet around it scrolls and so cannot hold a virtualised list. */
-function PagedFavourites({ favourites, renderRow }: LoadedListProps): ReactElement {
-  const { t } = useTranslation('favourites');
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  return (
-    <ListCard>
-      {favourites.slice(0, rowCount).map(renderRow)}
-      {favourites.length > rowCount && (
-        <Button variant="text" label={t('showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
-      )}
-    </ListCard>
-  );
 }
 
 function SearchableFavourites({ favourites, renderRow }: LoadedListProps): ReactElement {
@@ -43,7 +30,7 @@ function SearchableFavourites({ favourites, renderRow }: LoadedListProps): React
         .filter(({ items }) => items.length > 0)
         .map(({ kind, items }) => (
           <Section key={kind} title={t(`groups.${kind}`)}>
-            <PagedFavourites favourites={items} renderRow={renderRow} />
+            <ExpandableList items={items} initialRowCount={INITIAL_ROW_COUNT} renderRow={renderRow} />
           </Section>
         ))}
     </>

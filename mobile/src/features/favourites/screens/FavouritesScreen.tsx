@@ -11,12 +11,13 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
   return (
     <Screen title={t('title')} footer={addButton}>
       <FavouriteList
-        renderRow={({ id, kind, name, address, defaultPurpose }) => (
+        renderRow={({ id, kind, name, address, lat, defaultPurpose }) => (
           <ListRow
             key={id}
             icon={FAVOURITE_ICONS[kind]}
             title={name}
-            subtitle={address}
+            tone={lat === null ? 'warning' : undefined}
+            subtitle={lat === null ? t('unlocatedAddress', { address }) : address}
             badge={defaultPurpose}
             onPress={() => navigation.navigate('FavouriteEditor', { favouriteId: id })}
           />

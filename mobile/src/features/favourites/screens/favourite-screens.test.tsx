@@ -33,10 +33,10 @@ describe('FavouritesScreen', () => {
   });
 
   it('renders a long list a page at a time', async () => {
-    await openFavourites({ favourite: Array.from({ length: 31 }, () => buildFavourite()) });
+    await openFavourites({ favourite: Array.from({ length: 32 }, () => buildFavourite()) });
     expect(await screen.findAllByText('Eksempel Bygg AS')).toHaveLength(30);
-    await pressButton('Show more');
-    expect(screen.getAllByText('Eksempel Bygg AS')).toHaveLength(31);
+    await pressButton('Show 2 more');
+    expect(screen.getAllByText('Eksempel Bygg AS')).toHaveLength(32);
   });
 });
 

@@ -50,11 +50,19 @@ export function ClaimBuilder({ periodSource, selection, onSelect }: ClaimBuilder
     <Screen
       title={t('title')}
       headerRight={
-        <IconButton
-          icon="bar-chart-outline"
-          label={t('year.title')}
-          onPress={() => navigation.navigate('ReportYear', { year: Number(selection.period.from.slice(0, 4)) })}
-        />
+        <>
+          <IconButton
+            icon="calendar-outline"
+            label={t(selection.isDateRange ? 'period.month' : 'period.dateRange')}
+            isFilled={selection.isDateRange}
+            onPress={toggleDateRange}
+          />
+          <IconButton
+            icon="bar-chart-outline"
+            label={t('year.title')}
+            onPress={() => navigation.navigate('ReportYear', { year: Number(selection.period.from.slice(0, 4)) })}
+          />
+        </>
       }
       footer={
         hasClaimableTrips && (
@@ -73,7 +81,6 @@ export function ClaimBuilder({ periodSource, selection, onSelect }: ClaimBuilder
           selectedId={preview.recipientId}
           onPick={({ id }) => updateChoices({ recipientId: id })}
         />
-        <Chip label={t('period.dateRange')} isSelected={selection.isDateRange} onPress={toggleDateRange} />
         <Chip
           label={t('includePrivate')}
           isSelected={choices.includePrivate}

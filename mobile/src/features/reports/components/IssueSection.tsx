@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { getMonthPeriod } from '@veilogg/domain/format';
 import { describeReportIssue, type ReportIssue, type ReportPreview } from '@veilogg/domain/reports';
 import { formatRoute } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Section } from '../../../components/ui';
+import { ExpandableList, ListRow, Section } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
 import type { StackNavigation } from '../../../navigation/navigation.types';
-import { ExpandableList } from './ExpandableList';
 
 function openFix(issue: ReportIssue, navigation: StackNavigation): void {
   switch (issue.code) {
@@ -20,7 +20,7 @@ function openFix(issue: ReportIssue, navigation: StackNavigation): void {
     case 'older_unclaimed_trips':
       return navigation.navigate(
         'Tabs',
-        { screen: 'Reports', params: { month: issue.date.slice(0, 7) } },
+        { screen: 'Reports', params: { period: getMonthPeriod(issue.date.slice(0, 7)) } },
         { pop: true },
       );
     case 'blank_amount':

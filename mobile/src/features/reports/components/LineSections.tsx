@@ -4,9 +4,8 @@ import { computeLineTotal, type LineChanges, listNumberedLines, REPORT_TEXTS } f
 import { formatRoute } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Section, ToggleRow } from '../../../components/ui';
+import { ExpandableList, ListRow, Section, ToggleRow } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
-import { ExpandableList } from './ExpandableList';
 
 function useDescribeLine(): (line: ReportLine, sign: number) => string {
   const { language, formatDayAndMonth, formatKm, formatNok } = useFormat();

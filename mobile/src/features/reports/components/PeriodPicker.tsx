@@ -1,5 +1,5 @@
 import { getMonthPeriod } from '@veilogg/domain/format';
-import type { Period } from '@veilogg/domain/records';
+import { isDeepEqual, type Period } from '@veilogg/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +13,10 @@ export interface PeriodSelection {
 
 export function selectMonth(dateOrMonth: string): PeriodSelection {
   return { period: getMonthPeriod(dateOrMonth.slice(0, 7)), isDateRange: false };
+}
+
+export function selectPeriod(period: Period): PeriodSelection {
+  return { period, isDateRange: !isDeepEqual(period, selectMonth(period.from).period) };
 }
 
 interface PeriodPickerProps {

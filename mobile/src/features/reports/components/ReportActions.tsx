@@ -43,9 +43,9 @@ export function RegenerateButton({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation<StackNavigation>();
   function openPreview(): void {
-    const { kind, originalReportId, periodFrom } = report;
+    const { kind, originalReportId, periodFrom, periodTo } = report;
     if (originalReportId === null)
-      navigation.popTo('Tabs', { screen: 'Reports', params: { month: periodFrom.slice(0, 7) } });
+      navigation.popTo('Tabs', { screen: 'Reports', params: { period: { from: periodFrom, to: periodTo } } });
     else navigation.replace(kind === 'copy' ? 'ReportDetail' : 'ReportCorrection', { reportId: originalReportId });
   }
   return <Button icon="refresh" label={t('detail.regenerate')} onPress={openPreview} />;

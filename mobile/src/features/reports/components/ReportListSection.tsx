@@ -4,11 +4,10 @@ import { getReportPeriod } from '@veilogg/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, Icon, Row, Section, Touchable } from '../../../components/ui';
+import { AppText, Column, ExpandableList, Icon, Row, Section, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 import { SPACING } from '../../../theme';
 import type { ReportListItem } from '../services/report-list.queries';
-import { ExpandableList } from './ExpandableList';
 import { ReportStateBadge } from './ReportStateBadge';
 
 function ReportRow({ header, state }: ReportListItem): ReactElement {

@@ -1,7 +1,7 @@
 import { computeReportTotals, type LineChanges } from '@veilogg/domain/reports';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, Column, FigureColumns, Row } from '../../../components/ui';
+import { FigureColumns, SummaryCard } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 
 interface TotalsCardProps {
@@ -15,18 +15,7 @@ export function TotalsCard({ label, changes, badge }: TotalsCardProps): ReactEle
   const { formatKm, formatNok } = useFormat();
   const { tripCount, totalKm, expensesNok, totalNok } = computeReportTotals(changes);
   return (
-    <Card variant="summary">
-      <Column gap="xs">
-        <Row justify="space-between" isWrapping gap="xs">
-          <AppText variant="label" color="secondary">
-            {label}
-          </AppText>
-          {badge}
-        </Row>
-        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit testID="report-total">
-          {formatNok(totalNok)}
-        </AppText>
-      </Column>
+    <SummaryCard label={label} value={formatNok(totalNok)} badge={badge} valueTestID="report-total">
       <FigureColumns
         figures={[
           { label: t('totals.distance'), value: formatKm(totalKm) },
@@ -34,6 +23,6 @@ export function TotalsCard({ label, changes, badge }: TotalsCardProps): ReactEle
           { label: t('totals.expenses'), value: formatNok(expensesNok) },
         ]}
       />
-    </Card>
+    </SummaryCard>
   );
 }

@@ -3,11 +3,10 @@ import type { en } from './en';
 export const nb: typeof en = {
   title: 'Rapporter',
   generate: 'Lag rapport',
-  includePrivate: 'Ta med private',
-  showMore: 'Vis {{rowCount}} til',
+  includePrivate: 'Ta med private turer',
   openReports: 'Til oppfølging',
   pastReports: 'Tidligere rapporter',
-  period: { dateRange: 'Datoer', from: 'Fra', to: 'Til' },
+  period: { dateRange: 'Velg datoer', month: 'Velg måned', from: 'Fra', to: 'Til' },
   recipient: { title: 'Mottaker', selected: 'Til {{name}}', add: 'Legg til mottaker' },
   issues: { blockers: 'Må rettes først', warnings: 'Verdt å sjekke' },
   empty: {
@@ -15,11 +14,11 @@ export const nb: typeof en = {
     allClaimed: 'Alle fullførte jobbturer i perioden er rapportert.',
   },
   totals: {
-    toClaim: 'Til gode',
+    toClaim: 'Til utbetaling',
     title: 'Spesifikasjon',
     total: 'Sum',
-    distance: 'Kjørt',
-    trips: 'Turer',
+    distance: 'Jobbkjøring',
+    trips: 'Jobbturer',
     expenses: 'Utlegg',
   },
   lines: {
@@ -29,7 +28,7 @@ export const nb: typeof en = {
     alreadyClaimed_one: '{{count}} tur i perioden er allerede med i en annen rapport.',
     alreadyClaimed_other: '{{count}} turer i perioden er allerede med i andre rapporter.',
     privateTitle: 'Private turer',
-    privateHint: 'Rapporten viser bare dato og kjørelengde, aldri steder eller klokkeslett.',
+    privateHint: 'Rapporten viser bare dato og avstand, aldri steder eller klokkeslett.',
   },
   declaration: {
     title: 'Erklæring',
@@ -80,7 +79,7 @@ export const nb: typeof en = {
   discard: {
     button: 'Forkast rapporten',
     title: 'Forkaste rapporten?',
-    message: 'Forkast den bare hvis {{name}} ikke har fått den. Turene blir liggende i kjøreboka.',
+    message: 'Forkast den bare hvis {{name}} ikke har fått den. Turene blir liggende i kjøreboken.',
     confirm: 'Forkast',
   },
   copy: { button: 'Send en kopi', title: 'Hvem skal få kopien?' },
@@ -97,6 +96,7 @@ export const nb: typeof en = {
     metric: 'Vis',
     amount: 'Beløp',
     distance: 'Kilometer',
+    totals: { amount: 'Godtgjørelse og utlegg', distance: 'Jobbkjøring og privat kjøring' },
     claimedNok: 'Rapportert',
     unclaimedNok: 'Ikke rapportert',
     workKm: 'Jobb',
@@ -104,7 +104,7 @@ export const nb: typeof en = {
     empty: 'Ingen turer dette året.',
   },
   errors: {
-    offline: 'Får ikke kontakt med Veilogg. Sjekk nettet og prøv igjen.',
+    offline: 'Fikk ikke kontakt med Veilogg. Sjekk nettforbindelsen, og prøv igjen.',
     noAnswer:
       'Det kom ikke noe svar, så rapporten kan være sendt. Det er trygt å prøve igjen: den sendes bare én gang.',
     server: 'Serveren klarte ikke dette. Prøv igjen om litt.',

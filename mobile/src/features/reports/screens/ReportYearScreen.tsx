@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumKm, sumNok } from '@veilogg/domain/allowance';
-import { capitaliseFirstLetter, getMonthName } from '@veilogg/domain/format';
+import { capitaliseFirstLetter, getMonthName, getMonthPeriod } from '@veilogg/domain/format';
 import type { YearOverview } from '@veilogg/domain/reports';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
-  Card,
   EmptyState,
   FigureColumns,
-  IconButton,
   ListCard,
   ListRow,
+  PeriodSwitcher,
   QueryView,
-  Row,
   Screen,
   SegmentedControl,
+  SummaryCard,
 } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 import type { ScreenProps, StackNavigation } from '../../../navigation/navigation.types';
@@ -48,14 +46,14 @@ function YearFigures({ overview, metric }: { overview: YearOverview; metric: Met
 
   return (
     <>
-      <Card variant="summary">
-        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-          {formatValue(sumValues(series.map(({ key }) => overview[key])))}
-        </AppText>
+      <SummaryCard
+        label={t(`year.totals.${metric}`)}
+        value={formatValue(sumValues(series.map(({ key }) => overview[key])))}
+      >
         <FigureColumns
           figures={series.map(({ key }) => ({ label: t(`year.${key}`), value: formatValue(overview[key]) }))}
         />
-      </Card>
+      </SummaryCard>
       <YearChart months={overview.months} series={series} />
       <ListCard>
         {drivenMonths.map(({ month, ...figures }) => (
@@ -66,7 +64,7 @@ function YearFigures({ overview, metric }: { overview: YearOverview; metric: Met
               .filter(({ key }) => figures[key] > 0)
               .map(({ key }) => `${t(`year.${key}`)} ${formatValue(figures[key])}`)
               .join(' · ')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Reports', params: { month } })}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Reports', params: { period: getMonthPeriod(month) } })}
           />
         ))}
       </ListCard>
@@ -80,21 +78,12 @@ export function ReportYearScreen({ route, navigation }: ScreenProps<'ReportYear'
   const [metric, setMetric] = useState<Metric>('amount');
   return (
     <Screen title={t('year.title')}>
-      <Row justify="space-between">
-        <IconButton
-          icon="chevron-back"
-          label={t('year.previous')}
-          onPress={() => navigation.setParams({ year: year - 1 })}
-        />
-        <AppText variant="heading" aria-live="polite">
-          {year}
-        </AppText>
-        <IconButton
-          icon="chevron-forward"
-          label={t('year.next')}
-          onPress={() => navigation.setParams({ year: year + 1 })}
-        />
-      </Row>
+      <PeriodSwitcher
+        title={String(year)}
+        previousLabel={t('year.previous')}
+        nextLabel={t('year.next')}
+        onStep={(step) => navigation.setParams({ year: year + step })}
+      />
       <SegmentedControl
         label={t('year.metric')}
         options={METRICS.map((value) => ({ value, label: t(`year.${value}`) }))}

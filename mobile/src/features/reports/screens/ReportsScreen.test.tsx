@@ -3,6 +3,7 @@ import { buildExpense, buildRecipient, buildTrip } from '@veilogg/domain/test/bu
 import { buildMayTrips } from '@veilogg/domain/test/report-builders';
 import { fillField, pressButton } from '../../../../test/support/actions';
 import { expectReportTotal, generateReport, renderReports } from '../../../../test/support/report-actions';
+import { saveTrips } from '../../../../test/support/sync-actions';
 import { buildReportedRecords, pickDateOrTime, pressRadio } from '../../../../test/support/trip-actions';
 
 test('a period without a complete work trip has no Generate button', async () => {
@@ -63,10 +64,24 @@ test('an unticked trip is left out of the report', async () => {
 test('a date range selects the trips within it', async () => {
   await renderReports({ records: { trip: buildMayTrips(3) } });
 
-  await pressButton('Dates');
+  await pressButton('Choose dates');
   await pickDateOrTime('From', '2026-05-10');
 
   await expectReportTotal('NOK 89.60');
+});
+
+test('Generate again restores the date range of the report', async () => {
+  const trip = buildTrip({ startedAt: '2026-05-12T06:00:00.000Z', gpsDistanceKm: null });
+  const phone = await renderReports({ records: { trip: [buildTrip(), trip] } });
+  await pressButton('Choose dates');
+  await pickDateOrTime('From', '2026-05-10');
+  await expectReportTotal('NOK 44.80');
+  await generateReport();
+  await saveTrips(phone, { ...trip, distanceKm: 12 });
+
+  await pressButton('Generate again');
+
+  await expectReportTotal('NOK 53.76');
 });
 
 test('the report has the chosen recipient, private trips and language', async () => {
@@ -96,7 +111,7 @@ describe('the year overview', () => {
   });
 
   test('sets claimed against unclaimed amounts', async () => {
-    expect(await screen.findByText('Claimed NOK 44.80 · Not yet claimed NOK 89.60')).toBeOnTheScreen();
+    expect(await screen.findByText('Reported NOK 44.80 · Not reported NOK 89.60')).toBeOnTheScreen();
   });
 
   test('sets work against private distance', async () => {

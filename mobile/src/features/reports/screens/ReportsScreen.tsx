@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../../components/ui';
 import type { TabParamList } from '../../../navigation/root-stack';
 import { ClaimBuilder } from '../components/ClaimBuilder';
-import { type PeriodSelection, selectMonth } from '../components/PeriodPicker';
+import { type PeriodSelection, selectMonth, selectPeriod } from '../components/PeriodPicker';
 import { useMonthToReport, usePeriodSource } from '../hooks/use-report-queries';
 
 function PeriodReports({ defaultMonth }: { defaultMonth: CalendarMonth }): ReactElement {
@@ -13,7 +13,8 @@ function PeriodReports({ defaultMonth }: { defaultMonth: CalendarMonth }): React
   const { params } = useRoute<RouteProp<TabParamList, 'Reports'>>();
   // The driver's choice holds until another screen navigates here, which gives a new `params` object.
   const [choice, setChoice] = useState<{ selection: PeriodSelection; params: typeof params }>();
-  const selection = choice && choice.params === params ? choice.selection : selectMonth(params?.month ?? defaultMonth);
+  const initialSelection = params ? selectPeriod(params.period) : selectMonth(defaultMonth);
+  const selection = choice && choice.params === params ? choice.selection : initialSelection;
   const query = usePeriodSource(selection.period);
   return (
     <QueryScreen title={t('title')} query={query}>

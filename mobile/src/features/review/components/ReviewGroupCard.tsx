@@ -2,6 +2,7 @@ import { sumKm } from '@veilogg/domain/allowance';
 import {
   type AnsweredGroup,
   describeProposal,
+  formatGroupDates,
   formatGroupRoute,
   hasProposal,
   type ReviewAnswer,
@@ -17,9 +18,13 @@ import { ReviewTripList } from './ReviewTripList';
 
 function GroupHeading({ group, route }: { group: AnsweredGroup; route: string }): ReactElement {
   const { t } = useTranslation(['review', 'common']);
-  const { formatKm, formatNok } = useFormat();
+  const { language, formatKm, formatNok } = useFormat();
   const { workKm, privateKm, expensesNok, totalNok } = group.totals;
-  const figures = [t('common:tripCount', { count: group.items.length }), formatKm(sumKm([workKm, privateKm]))];
+  const figures = [
+    formatGroupDates(group, language),
+    t('common:tripCount', { count: group.items.length }),
+    formatKm(sumKm([workKm, privateKm])),
+  ];
   if (expensesNok > 0) figures.push(t('expenses', { amount: formatNok(expensesNok) }));
   return (
     <Column gap="xs">

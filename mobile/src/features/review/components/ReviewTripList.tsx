@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { toOsloDateTime } from '@veilogg/domain/format';
 import type { AnsweredGroup } from '@veilogg/domain/proposals';
 import { describePriceHint } from '@veilogg/domain/suggestions';
 import type { ReactElement } from 'react';
@@ -9,18 +8,17 @@ import { useFormat } from '../../../i18n/use-format';
 /** Each row opens Trip detail, where one trip can be given other details than its group. */
 export function ReviewTripList({ group }: { group: AnsweredGroup }): ReactElement {
   const navigation = useNavigation();
-  const { language, formatDayAndMonth, formatKm } = useFormat();
+  const { language, formatDayAndTime, formatKm } = useFormat();
   return (
     <ListCard>
       {group.items.map(({ trip, proposedExpenses }) => {
-        const { date, time } = toOsloDateTime(trip.startedAt);
         const expenseLines = proposedExpenses.map(
           ({ suggestion, price }) => `${suggestion.label}: ${describePriceHint(price, language)}`,
         );
         return (
           <ListRow
             key={trip.id}
-            title={`${formatDayAndMonth(date)} ${time}`}
+            title={formatDayAndTime(trip.startedAt)}
             subtitle={group.answer.type === 'work' ? expenseLines.join('\n') : undefined}
             value={formatKm(trip.distanceKm)}
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}

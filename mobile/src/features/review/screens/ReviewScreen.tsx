@@ -1,4 +1,5 @@
 import { sumNok } from '@veilogg/domain/allowance';
+import { getMonthPeriod } from '@veilogg/domain/format';
 import {
   type AnsweredGroup,
   answerGroup,
@@ -10,16 +11,7 @@ import type { CalendarMonth } from '@veilogg/domain/records';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Card,
-  Column,
-  EmptyState,
-  QueryScreen,
-  Screen,
-  Section,
-  useDiscardGuard,
-} from '../../../components/ui';
+import { EmptyState, QueryScreen, Screen, Section, SummaryCard, useDiscardGuard } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 import type { ScreenProps } from '../../../navigation/navigation.types';
 import { ReviewFooter } from '../components/ReviewFooter';
@@ -33,17 +25,11 @@ function ReviewSummary({ groups }: { groups: AnsweredGroup[] }): ReactElement {
   const { formatNok } = useFormat();
   const readyGroups = groups.filter((group) => group.isReady);
   return (
-    <Card variant="summary">
-      <Column gap="xs">
-        <AppText variant="label" color="secondary">
-          {t('readyCount', { readyCount: countGroupTrips(readyGroups), draftCount: countGroupTrips(groups) })}
-        </AppText>
-        <AppText variant="amount">{formatNok(sumNok(readyGroups.map((group) => group.totals.totalNok)))}</AppText>
-        <AppText variant="caption" color="secondary">
-          {t('nothingClaimedYet')}
-        </AppText>
-      </Column>
-    </Card>
+    <SummaryCard
+      label={t('readyCount', { readyCount: countGroupTrips(readyGroups), draftCount: countGroupTrips(groups) })}
+      value={formatNok(sumNok(readyGroups.map((group) => group.totals.totalNok)))}
+      notes={[t('nothingClaimedYet')]}
+    />
   );
 }
 
@@ -58,7 +44,8 @@ function ReviewDone({ month }: { month: CalendarMonth }): ReactElement {
       message={t('doneMessage', { month: formatMonth(month) })}
       action={{
         label: t('openReport'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Reports', params: { month } }, { pop: true }),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Reports', params: { period: getMonthPeriod(month) } }, { pop: true }),
       }}
     />
   );

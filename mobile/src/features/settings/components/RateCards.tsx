@@ -3,8 +3,7 @@ import type { Rate } from '@veilogg/domain/records';
 import { splitRateByTax } from '@veilogg/domain/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, Card, FigureColumns, FigureRow } from '../../../components/ui';
+import { AppText, Card, FigureColumns, FigureRow, SummaryCard } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 
 export function CurrentRateCard({ rate }: { rate: Rate }): ReactElement {
@@ -12,13 +11,7 @@ export function CurrentRateCard({ rate }: { rate: Rate }): ReactElement {
   const { formatNok } = useFormat();
   const { taxFreeNok, taxableNok } = splitRateByTax(rate.perKmNok, rate.taxFreePerKmNok);
   return (
-    <Card variant="summary">
-      <View accessible>
-        <AppText variant="label" color="secondary">
-          {t('current')}
-        </AppText>
-        <AppText variant="amount">{formatNok(rate.perKmNok)}</AppText>
-      </View>
+    <SummaryCard label={t('current')} value={formatNok(rate.perKmNok)}>
       <FigureColumns
         figures={[
           { label: t('taxFree'), value: formatNok(taxFreeNok) },
@@ -26,7 +19,7 @@ export function CurrentRateCard({ rate }: { rate: Rate }): ReactElement {
           { label: t('perPassenger'), value: formatNok(rate.passengerPerKmNok) },
         ]}
       />
-    </Card>
+    </SummaryCard>
   );
 }
 

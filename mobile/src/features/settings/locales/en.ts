@@ -21,7 +21,7 @@ export const en = {
     default: 'Default',
     useAsDefault: 'Default vehicle',
     defaultHint: 'New trips use this vehicle.',
-    deleteMessage: 'Its trips stay in the logbook, but new reports cannot show its registration number.',
+    deleteMessage: 'It can no longer be chosen for new trips. Its trips and reports keep the registration number.',
   },
   recipients: {
     title: 'Recipients',
@@ -75,6 +75,7 @@ export const en = {
   },
   app: {
     title: 'App',
+    version: 'Veilogg version {{version}}',
     monthlyReminder: 'Monthly reminder',
     monthlyReminderHint: 'When last month’s work trips are unsent.',
     notificationsDenied: 'The reminder cannot appear until you allow notifications from Veilogg.',
@@ -95,6 +96,8 @@ export const en = {
   },
   account: {
     title: 'Account',
+    portal: 'Web portal',
+    portalHint: 'The same logbook on a large screen.',
     password: 'Change password',
     export: 'Export all data',
     signOut: 'Sign out',

@@ -23,7 +23,8 @@ export const nb: typeof en = {
     default: 'Standard',
     useAsDefault: 'Bruk som standard',
     defaultHint: 'Nye turer føres på dette kjøretøyet.',
-    deleteMessage: 'Turene blir stående i kjøreboken, men nye rapporter kan ikke vise registreringsnummeret.',
+    deleteMessage:
+      'Kjøretøyet kan ikke lenger velges for nye turer. Turer og rapporter beholder registreringsnummeret.',
   },
   recipients: {
     title: 'Mottakere',
@@ -64,7 +65,7 @@ export const nb: typeof en = {
     deleteMessage: 'Turer som brukte den, regnes ut på nytt. Rapporterte turer beholder beløpet.',
   },
   recording: {
-    title: 'Registrering',
+    title: 'Turregistrering',
     accuracy: 'GPS-nøyaktighet',
     high: 'Høy',
     highHint: 'Følger veien tettest.',
@@ -77,6 +78,7 @@ export const nb: typeof en = {
   },
   app: {
     title: 'Appen',
+    version: 'Veilogg versjon {{version}}',
     monthlyReminder: 'Månedlig påminnelse',
     monthlyReminderHint: 'Når forrige måneds jobbturer ikke er sendt.',
     notificationsDenied: 'Påminnelsen vises ikke før du tillater varsler fra Veilogg.',
@@ -98,6 +100,8 @@ export const nb: typeof en = {
   },
   account: {
     title: 'Konto',
+    portal: 'Nettportalen',
+    portalHint: 'Den samme kjøreboken på stor skjerm.',
     password: 'Endre passord',
     export: 'Eksporter alle data',
     signOut: 'Logg ut',

@@ -49,6 +49,20 @@ describe('SettingsScreen', () => {
     expect(services.linking.openedSettings).toEqual(['app']);
   });
 
+  it('shows the version of the app', async () => {
+    await renderApp();
+    await openTab('Settings');
+    expect(await screen.findByText('Veilogg version 1.0.0')).toBeOnTheScreen();
+  });
+
+  it('opens the portal at the address of the server', async () => {
+    const { services } = await renderApp();
+    jest.spyOn(services.http, 'getUri').mockReturnValue('https://veilogg.example.com');
+    await openTab('Settings');
+    await pressButton(/^Web portal/);
+    expect(services.linking.openedUrls).toEqual(['https://veilogg.example.com']);
+  });
+
   it("opens a help article's source", async () => {
     const { services } = await renderApp();
     await openTab('Settings');

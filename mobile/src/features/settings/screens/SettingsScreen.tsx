@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/ui';
+import { AppText, Screen } from '../../../components/ui';
+import { useServices } from '../../../providers/services-context';
 import { AccountSettings } from '../components/AccountSettings';
 import { AppSettings } from '../components/AppSettings';
 import { HelpSettings } from '../components/HelpSettings';
@@ -8,7 +9,8 @@ import { LogbookSettings } from '../components/LogbookSettings';
 import { RecordingSettings } from '../components/RecordingSettings';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'settings']);
+  const { appVersion } = useServices();
   return (
     <Screen title={t('tabs.Settings')}>
       <LogbookSettings />
@@ -16,6 +18,9 @@ export function SettingsScreen(): ReactElement {
       <AppSettings />
       <HelpSettings />
       <AccountSettings />
+      <AppText variant="caption" color="secondary" align="center" selectable>
+        {t('settings:app.version', { version: appVersion })}
+      </AppText>
     </Screen>
   );
 }

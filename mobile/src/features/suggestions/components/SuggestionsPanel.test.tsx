@@ -77,3 +77,16 @@ it('fills the amount of an accepted toll from its price hint', async () => {
   await pressButton('Save');
   await expectRecords(phone, 'expense', [{ amountNok: 38 }]);
 });
+
+it('sets the amount of an accepted toll without leaving the trip', async () => {
+  const phone = await renderPanel([{}]);
+  await pressButton('Accept: Ring 1 Nord');
+  await pressButton(/^List price NOK\s38\.00/);
+  await expectRecords(phone, 'expense', [{ amountNok: 38 }]);
+  await waitFor(() => expect(screen.queryByText('Suggestions')).toBeNull());
+});
+
+it('counts the open suggestions beside Save', async () => {
+  await renderPanel([{}, {}, { status: 'dismissed' }]);
+  expect(screen.getByRole('button', { name: '2 suggestions' })).toBeOnTheScreen();
+});

@@ -1,18 +1,36 @@
-import type { TripAggregate } from '@veilogg/domain/records';
+import type { Expense, Suggestion, TripAggregate } from '@veilogg/domain/records';
 import { listCertainSuggestions, listFareFreeCrossings, listOpenSuggestions } from '@veilogg/domain/suggestions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 import { Button, ListCard, Section } from '../../../components/ui';
 import { useSuggestionAnswers } from '../hooks/use-suggestion-answers';
 import { SuggestionRow } from './SuggestionRow';
+import { UnpricedExpenseRow } from './UnpricedExpenseRow';
 
-/** Lists the open suggestions, and the free ferry crossings whose km are deducted. Each answer is saved at once. */
-export function SuggestionsPanel({ aggregate }: { aggregate: TripAggregate }): ReactElement | null {
+interface SuggestionsPanelProps {
+  aggregate: TripAggregate;
+  onLayout: ViewProps['onLayout'];
+}
+
+function getSortKey({ passedAt }: Suggestion | Expense): number {
+  return passedAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(passedAt);
+}
+
+/**
+ * Lists the open suggestions, the accepted ones without an amount, and the free ferry crossings whose km are deducted.
+ * Each answer is saved at once.
+ */
+export function SuggestionsPanel({ aggregate, onLayout }: SuggestionsPanelProps): ReactElement | null {
   const { t } = useTranslation('suggestions');
   const answers = useSuggestionAnswers(aggregate.trip);
   const suggestions = [...listOpenSuggestions(aggregate.suggestions), ...listFareFreeCrossings(aggregate)];
   const certainSuggestions = listCertainSuggestions(suggestions);
-  if (suggestions.length === 0) return null;
+  const unpricedExpenses = aggregate.expenses.filter(
+    ({ fromSuggestion, amountNok }) => fromSuggestion && amountNok === null,
+  );
+  const items = [...suggestions, ...unpricedExpenses].sort((a, b) => getSortKey(a) - getSortKey(b));
+  if (items.length === 0) return null;
 
   const hasUncertainSuggestion = suggestions.some(({ isUncertain }) => isUncertain);
   const acceptAllButton = certainSuggestions.length > 1 && (
@@ -23,11 +41,19 @@ export function SuggestionsPanel({ aggregate }: { aggregate: TripAggregate }): R
     />
   );
   return (
-    <Section title={t('title')} trailing={acceptAllButton}>
+    <Section title={t('title')} trailing={acceptAllButton} onLayout={onLayout}>
       <ListCard>
-        {suggestions.map((suggestion) => (
-          <SuggestionRow key={suggestion.id} suggestion={suggestion} answers={answers} />
-        ))}
+        {items.map((item) =>
+          'status' in item ? (
+            <SuggestionRow key={item.id} suggestion={item} answers={answers} />
+          ) : (
+            <UnpricedExpenseRow
+              key={item.id}
+              expense={item}
+              onSelectAmount={(amountNok) => answers.setAmount(item, amountNok)}
+            />
+          ),
+        )}
       </ListCard>
     </Section>
   );

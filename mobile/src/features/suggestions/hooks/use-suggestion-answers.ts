@@ -1,5 +1,12 @@
 import type { RateTables } from '@veilogg/domain/allowance';
-import type { ChangeSet, Suggestion, Trip, TripAggregate } from '@veilogg/domain/records';
+import {
+  type ChangeSet,
+  type Expense,
+  type Suggestion,
+  tagRecords,
+  type Trip,
+  type TripAggregate,
+} from '@veilogg/domain/records';
 import { acceptSuggestions, denyFerryCrossing, dismissSuggestion } from '@veilogg/domain/suggestions';
 import { useSaveErrorToast } from '../../../components/ui';
 import type { Database } from '../../../database/database';
@@ -11,6 +18,7 @@ export interface SuggestionAnswers {
   accept: (suggestions: Suggestion[]) => void;
   dismiss: (suggestion: Suggestion) => void;
   denyFerry: (suggestion: Suggestion) => void;
+  setAmount: (expense: Expense, amountNok: number) => void;
 }
 
 type BuildChanges = (aggregate: TripAggregate, rateTables: RateTables) => ChangeSet;
@@ -35,5 +43,10 @@ export function useSuggestionAnswers(trip: Trip): SuggestionAnswers {
     dismiss: (suggestion) => mutate(dismissSuggestion(suggestion), { onError: showSaveError }),
     denyFerry: (suggestion) =>
       void changeTrip((aggregate, rateTables) => denyFerryCrossing(aggregate, suggestion, rateTables)),
+    setAmount: ({ id }, amountNok) =>
+      void changeTrip(({ expenses }) => {
+        const expense = expenses.find((storedExpense) => storedExpense.id === id);
+        return expense ? { upserts: tagRecords('expense', [{ ...expense, amountNok }]) } : {};
+      }),
   };
 }

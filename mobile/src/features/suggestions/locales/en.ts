@@ -7,4 +7,6 @@ export const en = {
   noFare: 'No fare',
   denyFerry: 'I did not take a ferry',
   uncertain: 'Uncertain: did you drive here?',
+  askAmount: 'Added. What did it cost?',
+  enterAmount: 'Enter the amount',
 };

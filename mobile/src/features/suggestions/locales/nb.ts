@@ -9,4 +9,6 @@ export const nb: typeof en = {
   noFare: 'Var gratis',
   denyFerry: 'Jeg tok ikke ferje',
   uncertain: 'Usikker: kjørte du her?',
+  askAmount: 'Lagt til. Hva kostet det?',
+  enterAmount: 'Skriv inn beløpet',
 };

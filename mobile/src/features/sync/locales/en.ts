@@ -5,8 +5,8 @@ export const en = {
     interrupted: 'Waiting to sync',
     pending_one: '{{count}} change is waiting',
     pending_other: '{{count}} changes are waiting',
-    failed_one: '{{count}} change failed',
-    failed_other: '{{count}} changes failed',
+    failed_one: '{{count}} change failed to sync',
+    failed_other: '{{count}} changes failed to sync',
   },
   status: {
     title: 'Sync status',

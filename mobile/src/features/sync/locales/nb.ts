@@ -7,8 +7,8 @@ export const nb: typeof en = {
     interrupted: 'Venter på synkronisering',
     pending_one: '{{count}} endring venter',
     pending_other: '{{count}} endringer venter',
-    failed_one: '{{count}} endring mislyktes',
-    failed_other: '{{count}} endringer mislyktes',
+    failed_one: '{{count}} endring ble ikke synkronisert',
+    failed_other: '{{count}} endringer ble ikke synkronisert',
   },
   status: {
     title: 'Synkronisering',

@@ -21,6 +21,14 @@ describe('a rejected trip', () => {
     expect(await screen.findByText('A change could not be synced. It is saved on this phone.')).toBeOnTheScreen();
   });
 
+  it('is listed on Home', async () => {
+    await saveTrips(await renderApp(), buildInvalidTrip());
+
+    await pressButton('1 change failed to sync');
+
+    expect(await screen.findByText('Not synced')).toBeOnTheScreen();
+  });
+
   it('can be opened from Sync status and fixed', async () => {
     const phone = await renderApp();
     await saveTrips(phone, buildInvalidTrip());

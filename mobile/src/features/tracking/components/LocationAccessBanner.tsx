@@ -6,7 +6,7 @@ import { useLocationAccess } from '../hooks/use-location-access';
 import { findAccessBlocker } from '../services/location-access';
 
 export function LocationAccessBanner(): ReactElement | null {
-  const { t } = useTranslation('tracking');
+  const { t } = useTranslation(['tracking', 'common']);
   const { linking } = useServices();
   const { data: access } = useLocationAccess();
   const blocker = access && findAccessBlocker(access);
@@ -20,7 +20,7 @@ export function LocationAccessBanner(): ReactElement | null {
       icon="location"
       title={t(`access.${problem}.title`)}
       message={t(`access.${problem}.message`)}
-      action={{ label: t('access.openSettings'), onPress: openSettings }}
+      action={{ label: t('common:openSettings'), onPress: openSettings }}
     />
   );
 }

@@ -3,8 +3,7 @@ import { getMonthName } from '@veilogg/domain/format';
 import type { CalendarMonth, TripAggregate } from '@veilogg/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, Card, FigureColumns } from '../../../components/ui';
+import { FigureColumns, SummaryCard } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 
 export function MonthSummary({
@@ -21,15 +20,10 @@ export function MonthSummary({
     aggregates.flatMap(({ expenses }) => expenses),
   );
   return (
-    <Card variant="summary">
-      <View accessible>
-        <AppText variant="label" color="secondary">
-          {t('summary.title', { month: getMonthName(month, language) })}
-        </AppText>
-        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-          {formatNok(totals.allowanceNok)}
-        </AppText>
-      </View>
+    <SummaryCard
+      label={t('summary.title', { month: getMonthName(month, language) })}
+      value={formatNok(totals.allowanceNok)}
+    >
       <FigureColumns
         figures={[
           { label: t('summary.distance'), value: formatKm(totals.workKm) },
@@ -37,6 +31,6 @@ export function MonthSummary({
           { label: t('summary.expenses'), value: formatNok(totals.expensesNok) },
         ]}
       />
-    </Card>
+    </SummaryCard>
   );
 }

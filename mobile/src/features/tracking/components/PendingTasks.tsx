@@ -1,25 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMonths, formatMonth, getMonthName } from '@veilogg/domain/format';
+import { addMonths, formatMonth, getMonthName, getMonthPeriod } from '@veilogg/domain/format';
 import type { CalendarMonth } from '@veilogg/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
+import { useQueueSummary } from '../../sync/hooks/use-queue-summary';
 import { useOldestDrafts } from '../hooks/use-oldest-drafts';
 import { useUnclaimedTripCount } from '../hooks/use-unclaimed-trip-count';
 
-/** Links to the drafts of the oldest month that has any, and to the unclaimed trips of the month before `month`. */
+/** Links to rejected changes, the oldest month with drafts, and the unclaimed trips of the month before `month`. */
 export function PendingTasks({ month }: { month: CalendarMonth }): ReactElement | null {
-  const { t } = useTranslation('tracking');
+  const { t } = useTranslation(['tracking', 'sync']);
   const navigation = useNavigation();
   const language = useLanguage();
   const lastMonth = addMonths(month, -1);
   const { data: unclaimedCount = 0 } = useUnclaimedTripCount(lastMonth);
   const { data: drafts } = useOldestDrafts();
-  if (!drafts && unclaimedCount === 0) return null;
+  const failedCount = useQueueSummary().data?.failedRecords.length ?? 0;
+  if (!drafts && unclaimedCount === 0 && failedCount === 0) return null;
 
   return (
     <ListCard>
+      {failedCount > 0 && (
+        <ListRow
+          icon="alert-circle-outline"
+          tone="error"
+          title={t('sync:summary.failed', { count: failedCount })}
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
+      )}
       {drafts && (
         <ListRow
           icon="create-outline"
@@ -38,7 +48,9 @@ export function PendingTasks({ month }: { month: CalendarMonth }): ReactElement 
           icon="paper-plane-outline"
           title={t('shortcuts.unsent', { month: getMonthName(lastMonth, language) })}
           subtitle={t('shortcuts.unsentTrips', { count: unclaimedCount })}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Reports', params: { month: lastMonth } })}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Reports', params: { period: getMonthPeriod(lastMonth) } })
+          }
         />
       )}
     </ListCard>

@@ -8,7 +8,7 @@ import { LocationAccessBanner } from './LocationAccessBanner';
 
 /** Shows one banner: the explanation of `status`, or else any problem with location access. */
 export function RecordingNotice({ status }: { status: RecordingStatus }): ReactElement {
-  const { t } = useTranslation('tracking');
+  const { t } = useTranslation(['tracking', 'common']);
   const { mutate: continueTrip } = useStartTrip();
 
   if (status.kind === 'paused') {
@@ -22,7 +22,7 @@ export function RecordingNotice({ status }: { status: RecordingStatus }): ReactE
     return <Banner tone="error" message={t('recording.writeFailed')} />;
   }
   if (status.kind === 'interrupted' && status.cause === 'updates') {
-    const action = { label: t('recording.resume'), onPress: continueTrip };
+    const action = { label: t('common:retry'), onPress: continueTrip };
     return <Banner tone="error" message={t('recording.updatesFailed')} action={action} />;
   }
   return <LocationAccessBanner />;

@@ -78,7 +78,7 @@ describe('the monthly reminder', () => {
     expect(phone.services.notifications.listPending()).toMatchObject([
       {
         title: 'Time to send the report for May',
-        body: '1 work trip is not claimed yet',
+        body: '1 work trip is not reported yet',
         deliverAtMs: Date.parse('2026-06-02T07:00:00Z'),
       },
     ]);

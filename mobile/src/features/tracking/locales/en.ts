@@ -13,16 +13,16 @@ export const en = {
   summary: {
     title: 'Allowance in {{month}}',
     distance: 'Work driving',
-    trips: 'Trips',
+    trips: 'Work trips',
     expenses: 'Expenses',
   },
   shortcuts: {
-    drafts_one: '{{count}} trip needs a purpose',
-    drafts_other: '{{count}} trips need a purpose',
+    drafts_one: '{{count}} trip to review',
+    drafts_other: '{{count}} trips to review',
     draftsMonth: 'From {{month}}',
     unsent: 'Send the report for {{month}}',
-    unsentTrips_one: '{{count}} work trip is not claimed yet',
-    unsentTrips_other: '{{count}} work trips are not claimed yet',
+    unsentTrips_one: '{{count}} work trip is not reported yet',
+    unsentTrips_other: '{{count}} work trips are not reported yet',
     addTrip: 'Add trip',
     favourites: 'Favourites',
   },
@@ -48,7 +48,6 @@ export const en = {
     noSignal: 'Last position {{count}} min ago. When the signal returns, the gap counts as a straight line.',
     writeFailed: 'Positions cannot be saved. Free up some storage on the phone. What is recorded so far is safe.',
     updatesFailed: 'The phone is not delivering positions. What is recorded so far is safe.',
-    resume: 'Try again',
     mapPending: 'The route appears here once the phone has a precise position. That is quickest outdoors.',
   },
   access: {
@@ -68,7 +67,6 @@ export const en = {
       title: 'Location only while using',
       message: 'Tracking stops in the background if the phone closes Veilogg. Choose “Always” to be safe.',
     },
-    openSettings: 'Open settings',
   },
   commands: {
     start: 'Start trip',

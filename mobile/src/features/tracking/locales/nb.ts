@@ -14,16 +14,16 @@ export const nb: typeof en = {
   summary: {
     title: 'Godtgjørelse i {{month}}',
     distance: 'Jobbkjøring',
-    trips: 'Turer',
+    trips: 'Jobbturer',
     expenses: 'Utlegg',
   },
   shortcuts: {
-    drafts_one: '{{count}} tur mangler formål',
-    drafts_other: '{{count}} turer mangler formål',
+    drafts_one: '{{count}} tur til gjennomgang',
+    drafts_other: '{{count}} turer til gjennomgang',
     draftsMonth: 'Fra {{month}}',
     unsent: 'Send rapporten for {{month}}',
-    unsentTrips_one: '{{count}} jobbtur er ikke sendt inn',
-    unsentTrips_other: '{{count}} jobbturer er ikke sendt inn',
+    unsentTrips_one: '{{count}} jobbtur er ikke rapportert',
+    unsentTrips_other: '{{count}} jobbturer er ikke rapportert',
     addTrip: 'Legg til tur',
     favourites: 'Favoritter',
   },
@@ -49,7 +49,6 @@ export const nb: typeof en = {
     noSignal: 'Siste posisjon for {{count}} min siden. Når signalet er tilbake, regnes strekningen som en rett linje.',
     writeFailed: 'Posisjonene kan ikke lagres. Frigjør plass på telefonen. Det som er registrert så langt, er trygt.',
     updatesFailed: 'Telefonen leverer ikke posisjoner. Det som er registrert så langt, er trygt.',
-    resume: 'Prøv igjen',
     mapPending: 'Ruten vises her når telefonen har en nøyaktig posisjon. Det går raskest utendørs.',
   },
   access: {
@@ -69,7 +68,6 @@ export const nb: typeof en = {
       title: 'Posisjon bare ved bruk',
       message: 'Registreringen stopper i bakgrunnen hvis telefonen lukker Veilogg. Velg «Alltid» for å være sikker.',
     },
-    openSettings: 'Åpne innstillinger',
   },
   commands: {
     start: 'Start tur',

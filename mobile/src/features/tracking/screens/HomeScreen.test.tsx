@@ -36,7 +36,7 @@ describe('while idle', () => {
     const startTimes = ['2026-03-02T10:00:00.000Z', '2026-03-31T21:30:00.000Z', '2026-03-31T22:30:00.000Z'];
     await renderApp({ records: { trip: startTimes.map((startedAt) => buildTrip({ ...DRAFT, startedAt })) } });
 
-    expect(await screen.findByRole('button', { name: '2 trips need a purpose, From March 2026' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '2 trips to review, From March 2026' })).toBeOnTheScreen();
   });
 
   test.each([

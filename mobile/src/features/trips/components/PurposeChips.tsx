@@ -4,8 +4,13 @@ import { Chip } from '../../../components/ui';
 import { SPACING } from '../../../theme';
 import { useRecentPurposes } from '../hooks/use-recent-purposes';
 
+interface PurposeChipsProps {
+  value: string;
+  onChange: (purpose: string) => void;
+}
+
 /** Scrolls sideways, across the padding of its parent. */
-export function PurposeChips({ onSelect }: { onSelect: (purpose: string) => void }): ReactElement | null {
+export function PurposeChips({ value, onChange }: PurposeChipsProps): ReactElement | null {
   const { data: purposes = [] } = useRecentPurposes();
   if (purposes.length === 0) return null;
   return (
@@ -17,7 +22,7 @@ export function PurposeChips({ onSelect }: { onSelect: (purpose: string) => void
       contentContainerStyle={styles.content}
     >
       {purposes.map((purpose) => (
-        <Chip key={purpose} label={purpose} onPress={() => onSelect(purpose)} />
+        <Chip key={purpose} label={purpose} isSelected={purpose === value} onPress={() => onChange(purpose)} />
       ))}
     </ScrollView>
   );

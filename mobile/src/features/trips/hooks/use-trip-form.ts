@@ -3,13 +3,13 @@ import type { RateTables } from '@veilogg/domain/allowance';
 import type { Trip } from '@veilogg/domain/records';
 import { applyTripForm, rebaseTripFormValues, toTripFormValues, type TripFormValues } from '@veilogg/domain/trips';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { showToast, useSaveErrorToast } from '../../../components/ui';
+import { useSaveErrorToast } from '../../../components/ui';
 import { useLanguage } from '../../../i18n/use-format';
 import { useAccount } from '../../../providers/account-context';
 import { saveTripForm } from '../services/save-trip.service';
 import { useConfirmClaimChange } from './use-confirm-claim-change';
 import { useRecordForm } from './use-record-form';
+import { useSavedTripToast } from './use-saved-trip-toast';
 
 interface TripForm {
   form: UseFormReturn<TripFormValues>;
@@ -22,10 +22,10 @@ interface TripForm {
 }
 
 export function useTripForm(trip: Trip, rateTables: RateTables): TripForm {
-  const { t } = useTranslation('trips');
   const language = useLanguage();
   const account = useAccount();
   const confirmClaimChange = useConfirmClaimChange();
+  const showSavedToast = useSavedTripToast(trip);
   const { form, submission, isEdited } = useRecordForm<TripFormValues>({
     storedValues: toTripFormValues(trip, language),
     listIssues: (submittedForm) => applyTripForm(trip, submittedForm, rateTables).issues,
@@ -38,7 +38,7 @@ export function useTripForm(trip: Trip, rateTables: RateTables): TripForm {
       if (!(await confirmClaimChange([trip]))) return;
       await saveTripForm(account, trip, submission);
       form.reset(toTripFormValues(editedTrip, language));
-      showToast({ message: t(editedTrip.state === 'draft' ? 'form.savedAsDraft' : 'form.saved') });
+      showSavedToast(editedTrip);
     }
     onSaved();
   }

@@ -14,7 +14,7 @@ export const en = {
   },
   row: {
     untitled: { work: 'No purpose yet', private: 'Private trip' },
-    expenses: '{{amount}} expenses',
+    expenses: '{{amount}} in expenses',
     blankAmount: 'Amount missing',
     syncFailed: 'Failed to sync',
   },
@@ -70,9 +70,12 @@ export const en = {
     purposePlaceholder: { work: 'Such as a customer meeting', private: 'Optional' },
     none: 'None',
     attachFavourite: 'Use {{name}}',
+    suggestionCount_one: '{{count}} suggestion',
+    suggestionCount_other: '{{count}} suggestions',
     checkFields: 'Not saved. Check: {{fields}}',
     saved: 'Trip saved',
-    savedAsDraft: 'Saved. Add a purpose before you claim the trip.',
+    showMonth: 'Show {{month}}',
+    savedAsDraft: 'Saved. Add a purpose before you report the trip.',
   },
   amount: {
     allowance: 'Allowance',
@@ -95,7 +98,6 @@ export const en = {
   details: {
     title: 'Details',
     notePlaceholder: 'Such as the reason for a detour',
-    deletedVehicle: 'Deleted vehicle',
   },
   visit: {
     title: 'Visit',

@@ -3,8 +3,8 @@ import type { en } from './en';
 export const nb: typeof en = {
   type: { work: 'Jobb', private: 'Privat' },
   status: { draft: 'Ufullstendig', complete: 'Fullført', reported: 'Rapportert', changed: 'Endret etter sending' },
-  filter: { all: 'Alle', work: 'Jobb', private: 'Privat', incomplete: 'Ufullstendig' },
-  trackUnavailable: 'Ruten ligger ikke på denne telefonen ennå. Koble til internett for å hente den.',
+  filter: { all: 'Alle', work: 'Jobb', private: 'Privat', incomplete: 'Ufullstendige' },
+  trackUnavailable: 'Ruten ligger ikke på denne telefonen ennå. Koble til nettet for å hente den.',
   logbook: {
     addTrip: 'Legg til tur manuelt',
     total: 'Godtgjørelse og utlegg',
@@ -18,7 +18,7 @@ export const nb: typeof en = {
     untitled: { work: 'Mangler formål', private: 'Privat tur' },
     expenses: '{{amount}} i utlegg',
     blankAmount: 'Mangler beløp',
-    syncFailed: 'Synkronisering feilet',
+    syncFailed: 'Ikke synkronisert',
   },
   search: {
     open: 'Søk',
@@ -33,7 +33,7 @@ export const nb: typeof en = {
   },
   selection: {
     start: 'Velg turer',
-    end: 'Avslutt valget',
+    end: 'Ferdig med å velge',
     count: '{{count}} valgt',
     all: 'Alle',
     none: 'Ingen',
@@ -44,7 +44,7 @@ export const nb: typeof en = {
   bulkEdit: {
     title_one: 'Endre {{count}} tur',
     title_other: 'Endre {{count}} turer',
-    keep: 'Behold',
+    keep: 'Uendret',
     done_one: '{{count}} tur er endret',
     done_other: '{{count}} turer er endret',
   },
@@ -72,8 +72,11 @@ export const nb: typeof en = {
     purposePlaceholder: { work: 'For eksempel kundemøte', private: 'Valgfritt' },
     none: 'Ikke valgt',
     attachFavourite: 'Bruk {{name}}',
+    suggestionCount_one: '{{count}} forslag',
+    suggestionCount_other: '{{count}} forslag',
     checkFields: 'Ikke lagret. Sjekk: {{fields}}',
     saved: 'Turen er lagret',
+    showMonth: 'Vis {{month}}',
     savedAsDraft: 'Lagret. Legg til et formål før du rapporterer turen.',
   },
   amount: {
@@ -97,7 +100,6 @@ export const nb: typeof en = {
   details: {
     title: 'Detaljer',
     notePlaceholder: 'For eksempel grunnen til en omvei',
-    deletedVehicle: 'Slettet kjøretøy',
   },
   visit: {
     title: 'Besøk',
@@ -120,7 +122,7 @@ export const nb: typeof en = {
     estimated: 'Herav anslått',
     ferry: 'På ferje',
     reasonHint: 'Rapporten viser begge avstandene og denne grunnen.',
-    restore: 'Bruk målte {{distance}}',
+    restore: 'Bruk målt avstand, {{distance}}',
     lastDriven: 'Bruk {{distance}}, som {{date}}',
     addSupplement: 'Tilhenger eller skogsvei',
   },
@@ -152,7 +154,7 @@ export const nb: typeof en = {
     done: 'Turen er delt i to',
   },
   trim: {
-    title: 'Kutt slutten',
+    title: 'Kort ned turen',
     description: 'Hvis du trykket Stopp for sent',
     firstPart: 'Beholdes',
     secondPart: 'Fjernes',
@@ -180,9 +182,9 @@ export const nb: typeof en = {
     title_one: 'Endre en rapportert tur?',
     title_other: 'Endre {{count}} rapporterte turer?',
     message_one:
-      'Dette gjelder en tur i en sendt rapport. Rapporten merkes «endret etter sending», og du kan sende en korrigering.',
+      'Dette gjelder en tur i en sendt rapport. Rapporten merkes «endret etter sending», og du kan sende en korreksjon.',
     message_other:
-      'Dette gjelder {{count}} turer i sendte rapporter. Rapportene merkes «endret etter sending», og du kan sende korrigeringer.',
+      'Dette gjelder {{count}} turer i sendte rapporter. Rapportene merkes «endret etter sending», og du kan sende korreksjoner.',
     confirm: 'Endre likevel',
   },
 };

@@ -46,7 +46,7 @@ describe('Split', () => {
     await fireEvent.press(await screen.findByRole('checkbox', { name: 'Parking' }));
     await pressButton('Split here');
 
-    expect(await screen.findByText('6.0 km · NOK 45.00 expenses')).toBeOnTheScreen();
+    expect(await screen.findByText('6.0 km · NOK 45.00 in expenses')).toBeOnTheScreen();
   });
 
   it('asks for a reported trip, and the server keeps both parts claimed', async () => {

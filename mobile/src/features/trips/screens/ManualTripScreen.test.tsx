@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildTrip, buildVehicle } from '@veilogg/domain/test/builders';
+import { buildFavourite, buildTrip, buildVehicle } from '@veilogg/domain/test/builders';
 import { fillField, pressButton } from '../../../../test/support/actions';
 import {
   buildReportedRecords,
@@ -43,6 +43,27 @@ describe('a manual trip', () => {
     await pressButton(/Use 12\.3\skm, as on 4 May/);
 
     expect(screen.getByLabelText('Distance')).toHaveDisplayValue('12.3');
+  });
+
+  it('gets the favourite and default purpose of a picked destination', async () => {
+    await renderLogbook({ records: { favourite: [buildFavourite({ defaultPurpose: 'Byggemøte' })] } });
+    await pressButton('Add manual trip');
+    await fillField('To', 'bygg');
+    await pressButton(/^Eksempel Bygg AS/);
+
+    expect(screen.getByLabelText('Customer or place')).toHaveAccessibilityValue({ text: 'Eksempel Bygg AS' });
+    expect(screen.getByLabelText('Purpose')).toHaveDisplayValue('Byggemøte');
+  });
+
+  it('links to its month when it is saved outside the month that the Logbook shows', async () => {
+    await renderLogbook({});
+    await fillManualTrip();
+    await fillField('Distance', '20');
+    await pickDateOrTime('Start date', '2026-04-30');
+    await saveTrip();
+    await pressButton('Show April 2026');
+
+    expect(await screen.findByText('Thursday 30 April')).toBeOnTheScreen();
   });
 
   it('moves its end date with its start date', async () => {

@@ -1,3 +1,4 @@
+import { findNearestFavourite, type Place } from '@veilogg/domain/favourites';
 import type { CalendarDate } from '@veilogg/domain/records';
 import { formatAddress, shiftEndDate, type TripFormValues } from '@veilogg/domain/trips';
 import type { ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { DateTimeField, DateTimeInput, Row, useField } from '../../../../compone
 import { useRecords } from '../../../../database/hooks/use-records';
 import { useLanguage } from '../../../../i18n/use-format';
 import { AddressField } from '../../../favourites/components/AddressField';
+import { useAttachFavourite } from '../../hooks/use-attach-favourite';
 
 interface EndpointFieldsProps {
   endpoint: 'start' | 'end';
@@ -20,7 +22,13 @@ export function EndpointFields({ endpoint, isRecorded }: EndpointFieldsProps): R
   const language = useLanguage();
   const { control, getValues, setValue } = useFormContext<TripFormValues>();
   const { ref, ...dateField } = useField({ control, name: `${endpoint}Date` });
-  const { data: favourites } = useRecords('favourite');
+  const { data: favourites = [] } = useRecords('favourite');
+  const attachFavourite = useAttachFavourite(favourites);
+
+  function attachNearestFavourite(place: Place): void {
+    const favourite = findNearestFavourite(place, favourites);
+    if (favourite && getValues('favouriteId') === null) attachFavourite(favourite.id);
+  }
 
   function changeDate(date: CalendarDate): void {
     if (endpoint === 'start') setValue('endDate', shiftEndDate(getValues(), date));
@@ -35,6 +43,7 @@ export function EndpointFields({ endpoint, isRecorded }: EndpointFieldsProps): R
         label={t(`fields.${endpoint}`)}
         placeholder={isRecorded ? formatAddress('', language) : t('route.addressPlaceholder')}
         favourites={favourites}
+        onPick={endpoint === 'end' ? attachNearestFavourite : undefined}
       />
       <Row isWrapping gap="sm" align="flex-start">
         <View style={styles.input}>

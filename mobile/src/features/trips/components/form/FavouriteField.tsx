@@ -1,29 +1,32 @@
 import { findNearestFavourite } from '@veilogg/domain/favourites';
 import type { Favourite, Trip } from '@veilogg/domain/records';
-import { findFavourite, getEndPlace, getPurposeForFavourite, type TripFormValues } from '@veilogg/domain/trips';
+import { findFavourite, getEndPlace, type TripFormValues } from '@veilogg/domain/trips';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonInput, Chip, Row } from '../../../../components/ui';
 import { useRecords } from '../../../../database/hooks/use-records';
 import { FavouritePickerSheet } from '../../../favourites/components/FavouritePickerSheet';
+import { useAttachFavourite } from '../../hooks/use-attach-favourite';
 
 export function FavouriteField({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation('trips');
   const { setValue, formState } = useFormContext<TripFormValues>();
   const { data: favourites = [] } = useRecords('favourite');
+  const attachFavourite = useAttachFavourite(favourites);
   const [isPicking, setIsPicking] = useState(false);
   const attachedFavourite = findFavourite(favourites, trip.favouriteId);
   const nearbyFavourite = findNearestFavourite(getEndPlace(trip), favourites);
 
-  function attachFavourite(favourite: Favourite | null): void {
-    const favouriteId = favourite?.id ?? null;
-    const options = { shouldValidate: formState.isSubmitted };
+  function selectFavourite(favourite: Favourite | null): void {
     setIsPicking(false);
-    setValue('favouriteId', favouriteId);
-    setValue('purpose', getPurposeForFavourite(trip, favouriteId, favourites), options);
+    attachFavourite(favourite?.id ?? null);
     if (favourite && trip.gpsDistanceKm === null && trip.endAddress === '') {
-      setValue('end', { address: favourite.address, lat: favourite.lat, lng: favourite.lng }, options);
+      setValue(
+        'end',
+        { address: favourite.address, lat: favourite.lat, lng: favourite.lng },
+        { shouldValidate: formState.isSubmitted },
+      );
     }
   }
 
@@ -39,14 +42,14 @@ export function FavouriteField({ trip }: { trip: Trip }): ReactElement {
           <Chip
             icon="star-outline"
             label={t('form.attachFavourite', { name: nearbyFavourite.name })}
-            onPress={() => attachFavourite(nearbyFavourite)}
+            onPress={() => selectFavourite(nearbyFavourite)}
           />
         </Row>
       )}
       {isPicking && (
         <FavouritePickerSheet
           selectedId={trip.favouriteId}
-          onPick={attachFavourite}
+          onPick={selectFavourite}
           onDismiss={() => setIsPicking(false)}
         />
       )}

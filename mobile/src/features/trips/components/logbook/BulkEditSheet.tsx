@@ -2,7 +2,7 @@ import { searchFavourites } from '@veilogg/domain/favourites';
 import { TRIP_TYPES } from '@veilogg/domain/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, SegmentedField, SelectField, Sheet, TextField } from '../../../../components/ui';
+import { AppTextInput, Button, SegmentedField, SelectField, Sheet, useField } from '../../../../components/ui';
 import { type BulkEditOptions, useBulkEditForm } from '../../hooks/use-bulk-edit-form';
 import { useVehicleOptions } from '../../hooks/use-vehicle-options';
 import { PurposeChips } from '../PurposeChips';
@@ -11,6 +11,7 @@ export function BulkEditSheet({ onDismiss, ...options }: BulkEditOptions & { onD
   const { t } = useTranslation(['trips', 'common']);
   const { form, isSaving, saveTrips } = useBulkEditForm(options);
   const { control } = form;
+  const purposeField = useField({ control, name: 'purpose' });
   const keepOption = { value: '', label: t('bulkEdit.keep') };
   const typeOptions = TRIP_TYPES.map((type) => ({ value: type, label: t(`type.${type}`) }));
   const favouriteOptions = searchFavourites(options.favourites, '').map(({ id, name }) => ({ value: id, label: name }));
@@ -22,8 +23,8 @@ export function BulkEditSheet({ onDismiss, ...options }: BulkEditOptions & { onD
       footer={<Button label={t('common:save')} isLoading={isSaving} onPress={saveTrips} />}
     >
       <SegmentedField control={control} name="type" label={t('fields.type')} options={[keepOption, ...typeOptions]} />
-      <TextField control={control} name="purpose" label={t('fields.purpose')} placeholder={t('bulkEdit.keep')} />
-      <PurposeChips onSelect={(purpose) => form.setValue('purpose', purpose)} />
+      <AppTextInput {...purposeField} label={t('fields.purpose')} placeholder={t('bulkEdit.keep')} />
+      <PurposeChips value={purposeField.value} onChange={purposeField.onChange} />
       {favouriteOptions.length > 0 && (
         <SelectField
           control={control}

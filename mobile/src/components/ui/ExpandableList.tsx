@@ -1,20 +1,25 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListCard } from '../../../components/ui';
+import { Button } from './Button';
+import { ListCard } from './Card';
 
-const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_STEP = 60;
 
 interface ExpandableListProps<Item> {
   items: Item[];
+  initialRowCount?: number;
   /** Returns a row with a `key`. */
   renderRow: (item: Item, index: number) => ReactElement;
 }
 
 /** Shows the first rows and adds more on request, so that the sections below stay within reach. */
-export function ExpandableList<Item>({ items, renderRow }: ExpandableListProps<Item>): ReactElement {
-  const { t } = useTranslation('reports');
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+export function ExpandableList<Item>({
+  items,
+  initialRowCount = 4,
+  renderRow,
+}: ExpandableListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const [rowCount, setRowCount] = useState(initialRowCount);
   const nextRowCount = Math.min(items.length - rowCount, ROW_COUNT_STEP);
   // A single remaining row takes no more space than the button.
   if (nextRowCount <= 1) return <ListCard>{items.map(renderRow)}</ListCard>;
