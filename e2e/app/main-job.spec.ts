@@ -1,16 +1,8 @@
 import { buildProfile, buildRecipient, buildTrip, buildVehicle } from '@veilogg/domain/test/builders';
-import { extractPageTexts } from '../../server/test/report-account';
 import { expect, test } from '../fixtures';
+import { readReportMail } from './report-mail';
 
 const PASSWORD = 'correct horse';
-
-async function readReportMail(server, recipient: string, mailIndex = 0) {
-  await expect.poll(() => server.mailbox.listMails(recipient)).toHaveLength(mailIndex + 1);
-  const { attachments } = server.mailbox.listMails(recipient)[mailIndex];
-  const getContent = (extension: string) => attachments.find(({ filename }) => filename.endsWith(extension)).content;
-  const pdfText = (await extractPageTexts(getContent('.pdf'))).join('\n');
-  return { pdfText, csvText: getContent('.csv').toString() };
-}
 
 test('a new driver records 10.0 km and mails a claim for NOK 44.80', async ({ phone, server }) => {
   await test.step('register', async () => {
