@@ -60,6 +60,14 @@ describe('the generated Android project', () => {
   });
 });
 
+test('the generated iOS project stores the launch quick action before React Native starts', () => {
+  runExpoCli(projectDirectory, ['prebuild', '--no-install', '--platform', 'ios']);
+
+  expect(readFileSync(`${projectDirectory}/ios/Veilogg/SceneDelegate.swift`, 'utf8')).toMatch(
+    /class SceneDelegate.*forKey: "launchQuickActionId".*super\.scene/s,
+  );
+});
+
 describe('Android', () => {
   test('declares only the permissions that the app uses', () => {
     expect(listAndroidPermissions(undefined)).toEqual([

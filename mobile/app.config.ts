@@ -77,6 +77,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/with-launch-intent-reset',
+    './plugins/with-launch-quick-action',
     './plugins/with-location-background-mode',
     './plugins/with-mapbox-build-settings',
     '@rnmapbox/maps',

@@ -22,6 +22,7 @@ Object.assign(NativeModules, {
   RNCTimePicker: {},
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
+  SettingsManager: { getConstants: () => ({ settings: {} }) },
 });
 Object.assign(globalThis.expo.modules, { ExpoNotificationChannelGroupManager: {}, ExpoNotificationChannelManager: {} });
 
