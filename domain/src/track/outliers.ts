@@ -104,9 +104,12 @@ function removeCachedFirstFix(fixes: Fix[]): Fix[] {
 
 /** Removes wrong fixes from `sortedFixes`, so that no two consecutive ones imply more than 200 km/h. */
 export function removeOutliers(sortedFixes: Fix[]): Fix[] {
+  const initialRuns = splitIntoRuns(sortedFixes);
+  if (initialRuns.length <= 1) return sortedFixes;
+
   // Wrong fixes raise the surrounding speed, so some jumps show only in a second pass.
-  const remainingFixes = removeExcursions(splitIntoRuns(sortedFixes)).flatMap((run) => run.fixes);
+  const remainingFixes = removeExcursions(initialRuns).flatMap((run) => run.fixes);
   const runs = removeExcursions(splitIntoRuns(remainingFixes));
   const mergedRuns = splitItems(runs, ({ from, to }) => hasJumpBetween(from, to)).map((part) => mergeRuns(part));
-  return runs.length === 0 ? [] : removeCachedFirstFix(mergedRuns.reduce(joinRuns).fixes);
+  return removeCachedFirstFix(mergedRuns.reduce(joinRuns).fixes);
 }

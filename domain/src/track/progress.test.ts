@@ -11,12 +11,15 @@ import { getTrackLengthM } from './track-length';
 function followFixes({ startMs }: Drive, fixes: Fix[]) {
   let progress = createProgress(startMs);
   let maxFixCount = 0;
+  const settledPoints = [];
   for (const { timestampMs } of fixes) {
     const unsettledFixes = sliceByTime(fixes, (progress.checkpoint?.untilMs ?? 0) + 1, timestampMs);
     maxFixCount = Math.max(maxFixCount, unsettledFixes.length);
-    progress = advanceProgress(progress, unsettledFixes, startMs).progress;
+    const update = advanceProgress(progress, unsettledFixes, startMs);
+    settledPoints.push(...update.settledPoints);
+    progress = update.progress;
   }
-  return { ...progress, maxFixCount };
+  return { ...progress, maxFixCount, points: [...settledPoints, ...progress.unsettledPoints] };
 }
 
 function createDrive(): Drive {
@@ -57,6 +60,11 @@ it.each([
   ['3 hours of standing', createDrive().drive(1000).stand(180), 200],
 ])('reads a bounded number of fixes in %s', (_name, drive, maxFixCount) => {
   expect(followFixes(drive, drive.fixes).maxFixCount).toBeLessThanOrEqual(maxFixCount);
+});
+
+it('gives each point of the live track once, across a pause', () => {
+  const drive = createDrive().drive(3000).stand(20).drive(3000);
+  expect(getTrackLengthM(followFixes(drive, drive.fixes).points)).toBeCloseTo(6000, -1);
 });
 
 it('is not paused after 14 minutes of standing', () => {

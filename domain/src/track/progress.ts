@@ -32,16 +32,25 @@ export interface Progress {
   /** The arrival time of a pause that still lasts. */
   pausedAtMs: number | null;
   checkpoint: Checkpoint | null;
+  /** The points after the checkpoint, which later fixes can still change. */
+  unsettledPoints: TrackPoint[];
 }
 
 export interface ProgressUpdate {
   progress: Progress;
-  /** Replaces the points after the previous checkpoint. */
-  points: TrackPoint[];
+  /** The points between the previous checkpoint and the new one. */
+  settledPoints: TrackPoint[];
 }
 
 export function createProgress(startedAtMs: number): Progress {
-  return { distanceM: 0, lastFix: null, lastMovedAtMs: startedAtMs, pausedAtMs: null, checkpoint: null };
+  return {
+    distanceM: 0,
+    lastFix: null,
+    lastMovedAtMs: startedAtMs,
+    pausedAtMs: null,
+    checkpoint: null,
+    unsettledPoints: [],
+  };
 }
 
 /** False when `fix` cannot visibly change the progress, which saves battery while the car stands. */
@@ -66,7 +75,11 @@ function findSettledPoint(points: TrackPoint[], lastFix: Fix): TrackPoint | unde
   return sliceByTime(points, -Infinity, settledUntilMs).at(-1);
 }
 
-function findCheckpoint(points: TrackPoint[], progress: Progress, lastFix: Fix): Checkpoint | null {
+function findCheckpoint(
+  points: TrackPoint[],
+  progress: Pick<Progress, 'distanceM' | 'pausedAtMs' | 'checkpoint'>,
+  lastFix: Fix,
+): Checkpoint | null {
   const { distanceM, pausedAtMs, checkpoint } = progress;
   const previousMs = checkpoint?.untilMs ?? -Infinity;
   if (pausedAtMs !== null) {
@@ -93,25 +106,28 @@ export function advanceProgress(previous: Progress, fixes: Fix[], startedAtMs: n
   const tracks = buildTracks(checkpoint ? [checkpoint.seed, ...fixes] : fixes, options);
   const { points, finalPause } = getSpan(tracks).to;
   const trackEnd = finalPause?.to ?? points.at(-1);
-  if (!trackEnd) return { progress: previous, points: [] };
+  if (!trackEnd) return { progress: previous, settledPoints: [] };
 
   const pausedAtMs = finalPause?.from.timestampMs ?? null;
   const lastMove = listSegments(points)
     .filter(({ from, to }) => getDistanceM(from, to) > 0)
     .at(-1);
-  const progress: Progress = {
-    distanceM: tracks.reduce((totalM, track) => totalM + getTrackLengthM(track.points), checkpoint?.distanceM ?? 0),
-    lastFix: fixes.at(-1) ?? trackEnd,
-    lastMovedAtMs: pausedAtMs ?? lastMove?.to.timestampMs ?? previous.lastMovedAtMs,
-    pausedAtMs,
-    checkpoint,
-  };
+  const distanceM = tracks.reduce(
+    (totalM, track) => totalM + getTrackLengthM(track.points),
+    checkpoint?.distanceM ?? 0,
+  );
+  const nextCheckpoint = findCheckpoint(points, { distanceM, pausedAtMs, checkpoint }, trackEnd);
+  const settledUntilMs = nextCheckpoint?.untilMs ?? -Infinity;
+  const allPoints = tracks.flatMap((track) => track.points);
   return {
-    progress: { ...progress, checkpoint: findCheckpoint(points, progress, trackEnd) },
-    points: sliceByTime(
-      tracks.flatMap((track) => track.points),
-      (checkpoint?.untilMs ?? -Infinity) + 1,
-      Infinity,
-    ),
+    progress: {
+      distanceM,
+      lastFix: fixes.at(-1) ?? trackEnd,
+      lastMovedAtMs: pausedAtMs ?? lastMove?.to.timestampMs ?? previous.lastMovedAtMs,
+      pausedAtMs,
+      checkpoint: nextCheckpoint,
+      unsettledPoints: sliceByTime(allPoints, settledUntilMs + 1, Infinity),
+    },
+    settledPoints: sliceByTime(allPoints, (checkpoint?.untilMs ?? -Infinity) + 1, settledUntilMs),
   };
 }

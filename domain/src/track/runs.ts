@@ -26,11 +26,13 @@ export function isTooFast(segment: Segment<Fix>): boolean {
  * The 200 km/h limit alone lets an error of 500 m through when fixes are 10 s apart.
  */
 function isTooSudden(segment: Segment<Fix>, surroundingSpeedsKmh: number[]): boolean {
+  const excessM = getDistanceM(segment.from, segment.to) - MIN_MOVEMENT_M;
+  if (excessM <= 0) return false;
   const sortedSpeedsKmh = [...surroundingSpeedsKmh].sort((a, b) => a - b);
   const medianSpeedKmh = sortedSpeedsKmh[Math.floor(sortedSpeedsKmh.length / 2)] ?? 0;
   const durationS = getDurationMs(segment) / SECOND_MS;
   const reachM = (medianSpeedKmh / 3.6) * durationS + (MAX_SUSTAINED_ACCELERATION_MPS2 * durationS ** 2) / 4;
-  return getDistanceM(segment.from, segment.to) > reachM + MIN_MOVEMENT_M;
+  return excessM > reachM;
 }
 
 function listJumps(fixes: Fix[]): Segment<Fix>[] {

@@ -34,10 +34,11 @@ function isDrivingAt(fixes: Fix[], fix: Fix): boolean {
 
 /** Keeps fixes that are too far apart to differ by noise alone. */
 function spaceFixes(fixes: Fix[]): Fix[] {
+  const drivingFixes = new Set(fixes.filter((fix) => isDrivingAt(fixes, fix)));
   return thinFixes(fixes, (segment) => {
     const { from, to } = segment;
     if (getDurationMs(segment) === 0 || getDistanceM(from, to) <= MIN_DRIVING_SPACING_M) return false;
-    return exceedsScatter(segment) || (isDrivingAt(fixes, from) && isDrivingAt(fixes, to));
+    return exceedsScatter(segment) || (drivingFixes.has(from) && drivingFixes.has(to));
   });
 }
 

@@ -22,7 +22,7 @@ export const recordingFixes = sqliteTable(
   (table) => [primaryKey({ columns: [table.isUsable, table.timestampMs, table.lat, table.lng] })],
 );
 
-/** The track so far, for the live map. */
+/** The settled part of the track, for the live map. */
 export const recordingPoints = sqliteTable('recording_points', {
   timestampMs: integer('timestamp_ms').primaryKey(),
   lat: real('lat').notNull(),

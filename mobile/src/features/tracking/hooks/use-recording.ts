@@ -5,7 +5,7 @@ import { RECORDING_QUERY_KEY } from '../services/recorder-state';
 import { findRecording, listLatestPoints } from '../services/recording.queries';
 import type { Recording } from '../tracking.tables';
 
-/** About 10 km, so that the live map follows the car and costs the same on any trip. */
+/** About 7 km, so that the live map follows the car and costs the same on any trip. */
 const LIVE_MAP_POINT_COUNT = 300;
 
 /** The data is null while no trip is being recorded. */

@@ -44,24 +44,25 @@ export function listUsableFixesAfter(database: Database, afterMs: number): Promi
   return database.select(FIX_COLUMNS).from(recordingFixes).where(condition).orderBy(recordingFixes.timestampMs);
 }
 
-/** Stores the progress, and replaces the points after `afterMs`. */
+/** Stores the progress, and replaces the settled points after `afterMs`. */
 export async function saveProgress(
   transaction: Database,
-  { progress, points }: ProgressUpdate,
+  { progress, settledPoints }: ProgressUpdate,
   afterMs: number,
 ): Promise<void> {
   await transaction.update(recordings).set({ progress });
   await transaction.delete(recordingPoints).where(gt(recordingPoints.timestampMs, afterMs));
-  for (const rows of splitIntoBatches(points)) {
+  for (const rows of splitIntoBatches(settledPoints)) {
     await transaction.insert(recordingPoints).values(rows).onConflictDoNothing();
   }
 }
 
 export async function listLatestPoints(database: Database, pointCount: number): Promise<TrackPoint[]> {
-  const points = await database
+  const recording = await findRecording(database);
+  const settledPoints = await database
     .select()
     .from(recordingPoints)
     .orderBy(desc(recordingPoints.timestampMs))
     .limit(pointCount);
-  return points.reverse();
+  return [...settledPoints.reverse(), ...(recording?.progress.unsettledPoints ?? [])].slice(-pointCount);
 }
