@@ -136,6 +136,7 @@ CREATE TABLE "vehicles" (
 	"reg_no" text NOT NULL,
 	"label" text NOT NULL,
 	"is_default" boolean NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "vehicles_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint

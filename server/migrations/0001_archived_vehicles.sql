@@ -1,1 +1,0 @@
-ALTER TABLE "vehicles" ADD COLUMN "is_archived" boolean DEFAULT false NOT NULL;
