@@ -40,6 +40,15 @@ describe('Trip detail', () => {
     expect(screen.getByLabelText('Purpose')).toHaveDisplayValue('Befaring');
   });
 
+  it('offers a recent purpose from before 60 drafts', async () => {
+    const earlierTrip = buildTrip({ startedAt: '2026-03-01T06:00:00.000Z', purpose: 'Befaring' });
+    const aprilDraft = { state: 'draft', purpose: '', startedAt: '2026-04-01T06:00:00.000Z' };
+    const aprilDrafts = Array.from({ length: 60 }, () => buildTrip(aprilDraft));
+    await renderTripDetail({ records: { trip: [draft, ...aprilDrafts, earlierTrip] } });
+
+    expect(await screen.findByText('Befaring')).toBeOnTheScreen();
+  });
+
   it('attaches a picked favourite with its default purpose', async () => {
     const favourite = buildFavourite();
     const phone = await renderTripDetail({ records: { ...records, favourite: [favourite] } });

@@ -1,24 +1,26 @@
 import { DAY_MS, toInstant } from '@veilogg/domain/format';
 import type { Trip, TripAggregate } from '@veilogg/domain/records';
 import { listRecentPurposes } from '@veilogg/domain/trips';
-import { between, desc, or } from 'drizzle-orm';
+import { and, between, desc, eq, ne, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../database/database';
 import { findTripAggregate } from '../../../database/record.queries';
 import { trips } from '../../../database/record.tables';
 
 const PURPOSE_HISTORY_TRIP_COUNT = 50;
 
-export async function listLatestTrips(database: Database, tripCount: number): Promise<Trip[]> {
+export async function listLatestTrips(database: Database, tripCount: number, condition?: SQL): Promise<Trip[]> {
   const rows = await database
     .select({ trip: trips.record })
     .from(trips)
+    .where(condition)
     .orderBy(desc(trips.startedAt))
     .limit(tripCount);
   return rows.map((row) => row.trip);
 }
 
 export async function getRecentPurposes(database: Database): Promise<string[]> {
-  return listRecentPurposes(await listLatestTrips(database, PURPOSE_HISTORY_TRIP_COUNT));
+  const hasPurpose = and(eq(trips.type, 'work'), ne(trips.state, 'draft'));
+  return listRecentPurposes(await listLatestTrips(database, PURPOSE_HISTORY_TRIP_COUNT, hasPurpose));
 }
 
 /** Returns the trips that start or end within a day of `interval`. */
