@@ -5,7 +5,7 @@ import { startTestServer, type TestServer } from '../server/test/test-server';
 import { createPhone, type Phone } from './phone';
 
 /** The phone's clock starts here, so that a test's trips fall in one month whenever it runs. */
-export const PHONE_START_TIME = '2026-05-20T08:00:00.000Z';
+const PHONE_START_TIME = '2026-05-20T08:00:00.000Z';
 
 async function providePhone({ browser, server }, provide) {
   const page = await browser.newPage({ viewport: { width: 1000, height: 950 } });

@@ -2,7 +2,8 @@ import { MINUTE_MS } from '@veilogg/domain/format';
 import { RECORD_KINDS } from '@veilogg/domain/records';
 import { checkPassword } from '@veilogg/domain/validation';
 import { strToU8, zipSync } from 'fflate';
-import { createFileResponse, createJsonResponse, FakeProblem, type FakeRoutes, NO_CONTENT } from './fake-route';
+import { FakeProblem } from './fake-problem';
+import { createFileResponse, createJsonResponse, type FakeRoutes, NO_CONTENT } from './fake-route';
 import { describeAccount, revokeSessions } from './sessions';
 
 const RESET_WINDOW_MS = 15 * MINUTE_MS;

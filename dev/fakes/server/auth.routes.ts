@@ -1,6 +1,7 @@
 import { MINUTE_MS, normaliseEmail, toInstant } from '@veilogg/domain/format';
 import { checkEmail, checkPassword } from '@veilogg/domain/validation';
-import { createJsonResponse, FakeProblem, type FakeRoutes, NO_CONTENT } from './fake-route';
+import { FakeProblem } from './fake-problem';
+import { createJsonResponse, type FakeRoutes, NO_CONTENT } from './fake-route';
 import type { FakeServerState } from './server-state';
 import { createSession, findOrCreateAccount, findSession, issueToken, revokeSessions } from './sessions';
 

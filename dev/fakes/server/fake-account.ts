@@ -14,7 +14,7 @@ import {
   SYNC_LIMITS,
 } from '@veilogg/domain/sync';
 import { createTestId } from '@veilogg/domain/test/builders';
-import { FakeProblem } from './fake-route';
+import { FakeProblem } from './fake-problem';
 
 type Environment = { getNow(): Instant; rates: Rate[] };
 

@@ -1,4 +1,5 @@
 import type { FakeAccount } from './fake-account';
+import type { FakeProblem } from './fake-problem';
 import type { FakeSession, FakeServerState } from './server-state';
 
 export interface FakeRequest {
@@ -24,15 +25,6 @@ export interface FakeResponse {
 
 /** Keyed by method and OpenAPI path, such as `PUT /trips/{id}/track`. */
 export type FakeRoutes = Record<string, (request: FakeRequest) => FakeResponse>;
-
-export class FakeProblem extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: string,
-  ) {
-    super(`The fake server answered ${status} ${code}.`);
-  }
-}
 
 export const NO_CONTENT: FakeResponse = { status: 204 };
 

@@ -1,7 +1,8 @@
 import type { InternalAxiosRequestConfig } from 'axios';
 import { accountRoutes } from './account.routes';
 import { authRoutes } from './auth.routes';
-import { createProblemResponse, FakeProblem, type FakeRequest, type FakeResponse, type FakeRoutes } from './fake-route';
+import { FakeProblem } from './fake-problem';
+import { createProblemResponse, type FakeRequest, type FakeResponse, type FakeRoutes } from './fake-route';
 import { geoRoutes } from './geo.routes';
 import { reportRoutes } from './report.routes';
 import type { FakeServerState } from './server-state';

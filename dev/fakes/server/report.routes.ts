@@ -14,10 +14,10 @@ import {
   tagDeliveryWrites,
 } from '@veilogg/domain/reports';
 import Papa from 'papaparse';
+import { FakeProblem } from './fake-problem';
 import {
   createFileResponse,
   createJsonResponse,
-  FakeProblem,
   type FakeRequest,
   type FakeResponse,
   type FakeRoutes,

@@ -10,7 +10,7 @@ export interface FakeSession {
   isRevoked: boolean;
 }
 
-export interface FakeMail {
+interface FakeMail {
   to: string;
   subject: string;
   attachments: { fileName: string; content: string }[];

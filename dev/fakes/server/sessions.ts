@@ -3,7 +3,7 @@ import type { Instant } from '@veilogg/domain/records';
 import { createTestId } from '@veilogg/domain/test/builders';
 import type { components } from '../../../mobile/src/api/generated/schema';
 import { FakeAccount } from './fake-account';
-import { FakeProblem } from './fake-route';
+import { FakeProblem } from './fake-problem';
 import type { FakeServerState, FakeSession } from './server-state';
 
 export type SignIn = components['schemas']['SignIn'];

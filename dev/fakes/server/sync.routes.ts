@@ -1,5 +1,6 @@
 import { type EncodedTrack, isJpeg, type Mutation, SYNC_LIMITS } from '@veilogg/domain/sync';
-import { createFileResponse, createJsonResponse, FakeProblem, type FakeRoutes, NO_CONTENT } from './fake-route';
+import { FakeProblem } from './fake-problem';
+import { createFileResponse, createJsonResponse, type FakeRoutes, NO_CONTENT } from './fake-route';
 
 function requireFound<Value>(value: Value | undefined): Value {
   if (value === undefined) throw new FakeProblem(404, 'not_found');

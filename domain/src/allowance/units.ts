@@ -1,6 +1,6 @@
 // Sums and products are computed in integer øre and integer hectometres (0.1 km), which have no rounding error.
 
-export function toOre(amountNok: number): number {
+function toOre(amountNok: number): number {
   return Math.round(amountNok * 100);
 }
 

@@ -12,12 +12,12 @@ const LENGTH_TOLERANCE_KM = 1;
 /** Without earlier trips, a length is usual up to this multiple of the straight lines between the stops. */
 const MAX_ROAD_TO_STRAIGHT_RATIO = 2;
 
-export type TripDetails = Pick<Trip, 'type' | 'purpose' | 'favouriteId' | 'passengerNames'>;
+type TripDetails = Pick<Trip, 'type' | 'purpose' | 'favouriteId' | 'passengerNames'>;
 
-export type ProposalReason =
+type ProposalReason =
   { code: 'same_route' | 'return_leg'; date: CalendarDate } | { code: 'favourite_default'; favouriteName: string };
 
-export type NoProposalCode = 'signal_warning' | 'unknown_visit' | 'unusual_length' | 'history_disagrees' | 'new_route';
+type NoProposalCode = 'signal_warning' | 'unknown_visit' | 'unusual_length' | 'history_disagrees' | 'new_route';
 
 export type Proposal =
   { details: TripDetails; reason: ProposalReason } | { details: null; reason: { code: NoProposalCode } };

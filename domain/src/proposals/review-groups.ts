@@ -13,7 +13,7 @@ export interface ReviewHistory {
 }
 
 /** A toll or ferry suggestion with the amount that confirming enters for it. */
-export interface ProposedExpense {
+interface ProposedExpense {
   suggestion: Suggestion;
   price: PriceHint;
 }

@@ -1,10 +1,5 @@
 export * from './default-recipient';
-export {
-  listNumberedLines,
-  listReceiptVouchers,
-  type NumberedLine,
-  type ReceiptVoucher,
-} from './document/numbered-lines';
+export { listNumberedLines, listReceiptVouchers } from './document/numbered-lines';
 export { renderReportCsv } from './document/report-csv';
 export * from './document/report-files';
 export * from './document/report-mail';

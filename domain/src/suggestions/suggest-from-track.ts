@@ -9,7 +9,7 @@ import { getListPriceNok } from './toll-prices';
 import { type Approach, compareByTime } from './track-approaches';
 
 /** A toll or ferry suggestion before it belongs to a trip. */
-export type TrackMatch = Omit<Suggestion, 'id' | 'updatedAt' | 'tripId' | 'status' | 'passengerNames'>;
+type TrackMatch = Omit<Suggestion, 'id' | 'updatedAt' | 'tripId' | 'status' | 'passengerNames'>;
 
 export interface TrackMatchResult {
   /** In track order. */

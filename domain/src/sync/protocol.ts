@@ -25,7 +25,7 @@ export interface GeocodedAddress extends Position {
 /** `mutationId` is a UUID that is new for each edit and equal for each retry of it. */
 export type UpsertMutation = { mutationId: string; operation: 'upsert' } & TaggedRecord;
 
-export interface DeleteMutation extends RecordKey {
+interface DeleteMutation extends RecordKey {
   mutationId: string;
   operation: 'delete';
 }
@@ -41,7 +41,7 @@ export interface FillAddressesMutation extends RecordKey {
 export type Mutation = UpsertMutation | DeleteMutation | FillAddressesMutation;
 
 export const REJECTION_CODES = ['invalid_record', 'unknown_reference'] as const;
-export type RejectionCode = (typeof REJECTION_CODES)[number];
+type RejectionCode = (typeof REJECTION_CODES)[number];
 
 export interface AcknowledgedResult {
   mutationId: string;

@@ -1,7 +1,7 @@
 import type { Position, TrackPoint } from '@veilogg/domain/records';
 import type { ComponentType } from 'react';
 
-export type MarkerKind = 'start' | 'end' | 'visit' | 'toll' | 'current';
+type MarkerKind = 'start' | 'end' | 'visit' | 'toll' | 'current';
 
 export interface MapMarker extends Position {
   kind: MarkerKind;

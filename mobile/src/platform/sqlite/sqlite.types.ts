@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export interface SqliteConnection {
   /** Runs one statement, and returns each row as an array of column values. */

@@ -9,7 +9,7 @@ import { useEffect } from 'react';
 import type { LocationAccess } from '../../../platform/location/location.types';
 import { useServices } from '../../../providers/services-context';
 
-export const LOCATION_ACCESS_KEY = ['locationAccess'];
+const LOCATION_ACCESS_KEY = ['locationAccess'];
 
 /** Reads again on each return to the foreground, since the user changes the access in the system settings. */
 export function useLocationAccess(): UseQueryResult<LocationAccess> {

@@ -19,7 +19,7 @@ export const COLUMN_NAMES = [
   'poststed',
 ] as const;
 
-export type ColumnName = (typeof COLUMN_NAMES)[number];
+type ColumnName = (typeof COLUMN_NAMES)[number];
 export type AddressRow = Record<ColumnName, string>;
 
 const LOWER_CASE_WORDS = ['i', 'på', 'og', 'ved'];
