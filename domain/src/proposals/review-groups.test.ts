@@ -53,6 +53,20 @@ describe('answerGroup', () => {
     expect(answerFirstGroup().totals).toMatchObject({ allowanceNok: 44.8, expensesNok: 38 });
   });
 
+  it('gives a toll only to the trip that passed it', () => {
+    const laterDraft = buildDraft({ startedAt: '2026-05-13T06:00:00.000Z' });
+    const { confirmations } = answerFirstGroup({ trips: [EARLIER_TRIP, DRAFT, laterDraft] });
+    expect(confirmations.map(({ createdExpenses }) => createdExpenses.length)).toEqual([1, 0]);
+  });
+
+  it("keeps the draft's own passengers over the proposed ones", () => {
+    const trips = [
+      buildTrip({ passengerCount: 1, passengerNames: ['Passasjer En'] }),
+      buildDraft({ passengerCount: 1, passengerNames: ['Passasjer To'] }),
+    ];
+    expect(answerFirstGroup({ trips }).confirmations[0].trip.passengerNames).toEqual(['Passasjer To']);
+  });
+
   it('adds a toll at the price last paid', () => {
     const expenses = [
       buildExpense({
@@ -109,6 +123,10 @@ describe('undoConfirmations', () => {
         { kind: 'expense', id: createdExpenses[0].id },
       ],
     });
+  });
+
+  it('skips a trip that was deleted since', () => {
+    expect(undoConfirmations(confirmations, [], createTestId)).toEqual({ upserts: [], deletions: [] });
   });
 
   it('skips a trip that was reported since', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildRecipient, buildTrip } from '../../test/builders';
-import { buildClaim, buildReportSource } from '../../test/report-builders';
+import { buildClaim, buildMayTrips, buildReportSource } from '../../test/report-builders';
 import { listReplacedReports } from './generate-report';
 import { resolvePushedReport } from './report-record';
 
@@ -52,4 +52,17 @@ describe('resolvePushedReport', () => {
   it('does not discard a sent report', () => {
     expect(resolvePushedReport({ ...claim, isDiscarded: true }, { ...claim, status: 'sent' }).isDiscarded).toBe(false);
   });
+});
+
+it('names the chosen employer, of two', () => {
+  const recipients = [buildRecipient(), buildRecipient({ name: 'Bijobb AS' })];
+  const { snapshot } = buildClaim(buildReportSource({ recipients }), { recipientId: recipients[1].id });
+  expect(snapshot).toMatchObject({ employerName: 'Bijobb AS', recipient: { name: 'Bijobb AS' } });
+});
+
+it('replaces an unsent claim that shares only one of its trips', () => {
+  const twoTripSource = buildReportSource({ trips: buildMayTrips(2) });
+  const fullClaim = buildClaim(twoTripSource);
+  const partialClaim = buildClaim(twoTripSource, { excludedTripIds: [twoTripSource.trips[0].id] });
+  expect(listReplacedReports(partialClaim, [fullClaim, partialClaim])).toEqual([fullClaim]);
 });

@@ -60,3 +60,8 @@ describe('buildPayrollSummary', () => {
     ]);
   });
 });
+
+it('has a tax-free rounding row when nothing is taxable', () => {
+  const { rows } = summariseTrips(buildMayTrips(10, { distanceKm: 12.3 }), [buildAgreedRate({ perKmNok: 3.48 })]);
+  expect(rows.at(-1)).toEqual(['rounding', 'taxFree', -0.04]);
+});

@@ -3,6 +3,7 @@ import { buildRecipient, buildTrip, createTestId } from '../../test/builders';
 import {
   buildClaim,
   buildCorrection,
+  buildMayTrips,
   buildReportSource,
   deliverReport,
   editTrip,
@@ -81,5 +82,33 @@ describe('recordDelivery for a correction', () => {
       recordDelivery(correction, editTrip(editedSource, 0, { purpose: 'Kurs' }), SIGNED_AT).correctedClaim
         ?.isChangedAfterSending,
     ).toBe(true);
+  });
+});
+
+describe('with two sent claims whose trips have both grown', () => {
+  const unsentSource = buildReportSource({ trips: buildMayTrips(2) });
+  const firstClaim = buildClaim(unsentSource, { excludedTripIds: [unsentSource.trips[1].id] });
+  const secondClaim = buildClaim(unsentSource, { excludedTripIds: [unsentSource.trips[0].id] });
+  const sentSource = deliverReport(deliverReport(unsentSource, firstClaim), secondClaim);
+  const editedSource = editTrip(editTrip(sentSource, 0, { distanceKm: 11 }), 1, { distanceKm: 12 });
+  const correctedSource = deliverReport(editedSource, buildCorrection(editedSource, secondClaim));
+
+  it("a correction marks only its own claim's trip as reported", () => {
+    expect(correctedSource.trips.map(({ state }) => state)).toEqual(['complete', 'reported']);
+  });
+
+  it("a correction ignores the other claim's trips and corrections", () => {
+    expect(buildCorrection(correctedSource, firstClaim).totalNok).toBe(4.48);
+  });
+
+  it('a correction ignores an earlier one that was never sent', () => {
+    const reports = [...editedSource.reports, buildCorrection(editedSource, secondClaim)];
+    expect(buildCorrection({ ...editedSource, reports }, secondClaim).totalNok).toBe(8.96);
+  });
+
+  it('a second correction clears the flag of its claim', () => {
+    const twiceEditedSource = editTrip(correctedSource, 1, { distanceKm: 15 });
+    const writes = recordDelivery(buildCorrection(twiceEditedSource, secondClaim), twiceEditedSource, SIGNED_AT);
+    expect(writes.correctedClaim).toMatchObject({ id: secondClaim.id, isChangedAfterSending: false });
   });
 });

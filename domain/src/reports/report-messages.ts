@@ -37,8 +37,8 @@ const ISSUE_MESSAGES: Record<Language, Record<IssueMessageKey, string>> = {
       'A trip on {day} overlaps one in another report. Change the trip, or correct that report first',
     drafts_left_out_one: '1 incomplete trip is left out',
     drafts_left_out: '{count} incomplete trips are left out',
-    older_unclaimed_trips_one: '1 trip from {month} is not claimed',
-    older_unclaimed_trips: '{count} older trips are not claimed, the first in {month}',
+    older_unclaimed_trips_one: '1 trip from {month} is not reported',
+    older_unclaimed_trips: '{count} older trips are not reported, the first in {month}',
   },
   nb: {
     missing_name: 'Navnet ditt mangler',

@@ -148,7 +148,7 @@ describe('warnings', () => {
 
     expect(previewMay(source).warnings.map((issue) => describeReportIssue(issue, 'en'))).toEqual([
       '1 incomplete trip is left out',
-      '3 older trips are not claimed, the first in March 2026',
+      '3 older trips are not reported, the first in March 2026',
     ]);
   });
 
@@ -160,4 +160,21 @@ describe('warnings', () => {
       { code: 'open_suggestions', tripId: trip.id },
     ]);
   });
+});
+
+it.each([
+  ['a free ferry', { kind: 'ferry', amountNok: 0 }],
+  ['a ferry with a receipt', { kind: 'ferry', receiptUri: 'receipt.jpg' }],
+])('does not warn about %s', (_description, expense) => {
+  expect(previewTrip({}, [expense]).warnings).toEqual([]);
+});
+
+it('does not warn about a dismissed suggestion', () => {
+  const trip = buildTrip();
+  const suggestions = [buildSuggestion({ tripId: trip.id, status: 'dismissed' })];
+  expect(previewMay(buildReportSource({ trips: [trip], suggestions })).warnings).toEqual([]);
+});
+
+it('is blocked by a recipient that no longer exists', () => {
+  expect(previewMay(buildReportSource(), { recipientId: 'deleted' }).blockers).toEqual([{ code: 'missing_recipient' }]);
 });

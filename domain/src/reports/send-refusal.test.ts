@@ -7,7 +7,14 @@ import {
   createTestId,
   RATE_TABLES,
 } from '../../test/builders';
-import { buildClaim, buildCorrection, buildReportSource, deliverReport, editTrip } from '../../test/report-builders';
+import {
+  buildClaim,
+  buildCorrection,
+  buildMayTrips,
+  buildReportSource,
+  deliverReport,
+  editTrip,
+} from '../../test/report-builders';
 import type { ReportSnapshot } from '../records';
 import { generateCopy } from './generate-report';
 import type { ReportSource } from './report-source';
@@ -83,4 +90,19 @@ describe('findSendRefusal for a correction', () => {
       'report_stale',
     );
   });
+});
+
+it('refuses a claim of which another report holds only one trip', () => {
+  const twoTripSource = buildReportSource({ trips: buildMayTrips(2) });
+  const partialClaim = buildClaim(twoTripSource, { excludedTripIds: [twoTripSource.trips[0].id] });
+
+  expect(findSendRefusal(buildClaim(twoTripSource), deliverReport(twoTripSource, partialClaim))).toBe(
+    'trips_already_claimed',
+  );
+});
+
+it('accepts a claim that includes private trips', () => {
+  const mixedSource = { ...source, trips: [...source.trips, buildTrip({ type: 'private' })] };
+
+  expect(findSendRefusal(buildClaim(mixedSource, { includePrivate: true }), mixedSource)).toBeNull();
 });

@@ -24,6 +24,14 @@ function acceptAndFind(kind: string, suggestion: Suggestion, trip = buildTrip())
 }
 
 describe('acceptSuggestions', () => {
+  it('creates a ferry expense for a ferry', () => {
+    expect(acceptAndFind('expense', FERRY)).toMatchObject({ kind: 'ferry' });
+  });
+
+  it('creates no expense for passengers', () => {
+    expect(acceptAndFind('expense', PASSENGERS)).toBeUndefined();
+  });
+
   it('creates a toll expense with a blank amount', () => {
     expect(acceptAndFind('expense', TOLL)).toMatchObject({
       kind: 'toll',

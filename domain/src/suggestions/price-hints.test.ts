@@ -100,3 +100,12 @@ describe('the hour rule', () => {
     expect(listHints('12:30', [], { suggestions })).toEqual([LIST_PRICE]);
   });
 });
+
+it('does not apply the hour rule for a later passage', () => {
+  expect(listHints('12:00', [{ ...buildPassage('12:30'), tollPointId: 't2' }])).toEqual([LIST_PRICE]);
+});
+
+it("does not apply the hour rule for another vehicle's open suggestion", () => {
+  const suggestions = [buildSuggestion({ ...buildPassage('11:30'), tripId: OTHER_VEHICLE_TRIP.id })];
+  expect(listHints('12:00', [], { suggestions })).toEqual([LIST_PRICE]);
+});

@@ -26,6 +26,11 @@ describe('createDraftTrip', () => {
     });
   });
 
+  it('ends at the last point', () => {
+    const { lat, lng } = INPUT.points.at(-1);
+    expect(createDraftTrip(INPUT, RATE_TABLES)).toMatchObject({ endLat: lat, endLng: lng });
+  });
+
   it('has no track version and no coordinates without points', () => {
     expect(createDraftTrip({ ...INPUT, points: [] }, RATE_TABLES)).toMatchObject({
       trackVersion: null,

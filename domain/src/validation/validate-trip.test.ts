@@ -27,6 +27,15 @@ it.each([
   ['a purpose of 201 characters', { purpose: 'x'.repeat(201) }, 'purpose', 'too_long'],
   ['a complete work trip without a purpose', { purpose: ' ' }, 'purpose', 'required'],
   ['a NUL character', { purpose: 'a\0b' }, 'purpose', 'invalid_character'],
+  ['a manual trip of 0.0 km', { gpsDistanceKm: null, distanceKm: 0 }, 'distanceKm', 'out_of_range'],
+  ['a manual trip of 2,000.1 km', { gpsDistanceKm: null, distanceKm: 2000.1 }, 'distanceKm', 'out_of_range'],
+  [
+    'a reason of spaces',
+    { ...override, distanceKm: 12, distanceOverrideReason: '  ' },
+    'distanceOverrideReason',
+    'override_reason_required',
+  ],
+  ['a passenger name of 101 characters', { passengerNames: ['En', 'x'.repeat(101)] }, 'passengerNames', 'too_long'],
   ['an override of 0.0 km', { ...override, distanceKm: 0 }, 'distanceKm', 'out_of_range'],
   ['an override of 2,000.1 km', { ...override, distanceKm: 2000.1 }, 'distanceKm', 'out_of_range'],
   [

@@ -29,7 +29,7 @@ test('a blank amount disables Generate, and its row opens the editor that fixes 
 test('the warning of older trips selects their month', async () => {
   await renderReports({ records: { trip: [buildTrip({ startedAt: '2026-02-03T08:00:00.000Z' })] } });
 
-  await pressButton('1 trip from February 2026 is not claimed');
+  await pressButton('1 trip from February 2026 is not reported');
 
   await expectReportTotal('NOK 44.80');
 });
