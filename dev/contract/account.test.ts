@@ -57,10 +57,10 @@ describe.each(await startBackends())('$name server', (backend) => {
 
     it('leaves no record for a later sign-in with the same address', async () => {
       const driver = await createVerifiedDriver(backend);
-      await driver.push({ upserts: tagRecords('trip', [buildTrip()]) });
+      await driver.pushChanges({ upserts: tagRecords('trip', [buildTrip()]) });
       await driver.api.delete('/account');
       const newDriver = await signInWithCode(backend, driver.email);
-      expect((await newDriver.pull()).changes).toEqual([]);
+      expect((await newDriver.pullChanges()).changes).toEqual([]);
     });
 
     it('accepts an unverified token', async () => {
@@ -73,7 +73,7 @@ describe.each(await startBackends())('$name server', (backend) => {
   it('exports the records as a zip', async () => {
     const driver = await createVerifiedDriver(backend);
     const trip = buildTrip();
-    await driver.push({ upserts: tagRecords('trip', [trip]) });
+    await driver.pushChanges({ upserts: tagRecords('trip', [trip]) });
     const { data } = await driver.api.get('/export', { responseType: 'arraybuffer' });
     expect(JSON.parse(strFromU8(unzipSync(new Uint8Array(data))['records/trips.json']))).toEqual([trip]);
   });

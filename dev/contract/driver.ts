@@ -11,8 +11,8 @@ export interface Driver {
   email: string;
   api: AxiosInstance;
   pushMutations(mutations: Mutation[]): Promise<PushResult[]>;
-  push(changeSet: ChangeSet): Promise<PushResult[]>;
-  pull(since?: string): Promise<PullPage>;
+  pushChanges(changeSet: ChangeSet): Promise<PushResult[]>;
+  pullChanges(since?: string): Promise<PullPage>;
   /** Reads the first page of a full pull. */
   listRecords<Kind extends RecordKind>(kind: Kind): Promise<RecordsByKind[Kind][]>;
 }
@@ -28,9 +28,9 @@ function createDriver(backend: Backend, signIn: { token: string; account: { id: 
     email: signIn.account.email,
     api,
     pushMutations: async (mutations) => (await api.post('/sync/push', { mutations })).data.results,
-    push: (changeSet) => driver.pushMutations(createMutations(changeSet, randomUUID)),
-    pull: async (since) => (await api.get('/sync/pull', { params: { since } })).data,
-    listRecords: async (kind) => selectRecords((await driver.pull()).changes, kind),
+    pushChanges: (changeSet) => driver.pushMutations(createMutations(changeSet, randomUUID)),
+    pullChanges: async (since) => (await api.get('/sync/pull', { params: { since } })).data,
+    listRecords: async (kind) => selectRecords((await driver.pullChanges()).changes, kind),
   };
   return driver;
 }

@@ -22,13 +22,13 @@ describe.each(await startBackends())('$name server', (backend) => {
 
   beforeEach(async () => {
     driver = await createVerifiedDriver(backend);
-    await driver.push({ upserts: [...tagRecords('trip', [TRIP]), ...tagRecords('expense', [EXPENSE])] });
+    await driver.pushChanges({ upserts: [...tagRecords('trip', [TRIP]), ...tagRecords('expense', [EXPENSE])] });
   });
 
   describe('tracks', () => {
     async function setRoute(trackVersion: string, distanceKm: number, updatedAt: string) {
       const trip = { ...TRIP, trackVersion, gpsDistanceKm: distanceKm, distanceKm, updatedAt };
-      await driver.push({ upserts: tagRecords('trip', [trip]) });
+      await driver.pushChanges({ upserts: tagRecords('trip', [trip]) });
     }
 
     it('returns a track that was uploaded twice', async () => {
@@ -53,7 +53,7 @@ describe.each(await startBackends())('$name server', (backend) => {
     });
 
     it('refuses the track of a deleted trip', async () => {
-      await driver.push({ deletions: [{ kind: 'trip', id: TRIP.id }] });
+      await driver.pushChanges({ deletions: [{ kind: 'trip', id: TRIP.id }] });
       expect(await driver.api.put(TRACK_PATH, TRACK)).toMatchObject(buildProblem(404, 'not_found'));
     });
   });
@@ -85,7 +85,7 @@ describe.each(await startBackends())('$name server', (backend) => {
 
     it('answers 404 once the trip is deleted', async () => {
       await uploadReceipt(JPEG);
-      await driver.push({ deletions: [{ kind: 'trip', id: TRIP.id }] });
+      await driver.pushChanges({ deletions: [{ kind: 'trip', id: TRIP.id }] });
       expect(await driver.api.get(RECEIPT_PATH)).toMatchObject(buildProblem(404, 'not_found'));
     });
   });

@@ -21,17 +21,17 @@ describe.each(await startBackends())('$name server', (backend) => {
     driver = await createVerifiedDriver(backend);
     source = buildReportSource({ email: driver.email, profile: buildProfile({ id: driver.userId }) });
     claim = buildClaim(source);
-    await driver.push({ upserts: tagSourceRecords({ ...source, reports: [claim] }) });
+    await driver.pushChanges({ upserts: tagSourceRecords({ ...source, reports: [claim] }) });
   });
 
   async function sendReport(report: Report, deliveryMethod: string) {
-    await driver.push({ upserts: tagRecords('report', [report]) });
+    await driver.pushChanges({ upserts: tagRecords('report', [report]) });
     return driver.api.post(`/reports/${report.id}/send`, { deliveryMethod });
   }
 
   function pushTripEdit(changes: Partial<Trip>) {
     const { trips } = editTrip(source, 0, { ...changes, updatedAt: '2026-06-02T00:00:00.000Z' });
-    return driver.push({ upserts: tagRecords('trip', trips) });
+    return driver.pushChanges({ upserts: tagRecords('trip', trips) });
   }
 
   describe('POST /reports/{id}/send', () => {
@@ -67,7 +67,7 @@ describe.each(await startBackends())('$name server', (backend) => {
 
     it('refuses to mail a report whose receipt is not uploaded', async () => {
       const expenses = [buildExpense({ tripId: claim.tripIds[0], receiptUri: 'receipt.jpg' })];
-      await driver.push({ upserts: tagRecords('expense', expenses) });
+      await driver.pushChanges({ upserts: tagRecords('expense', expenses) });
 
       expect(await sendReport(buildClaim({ ...source, expenses }), 'email')).toMatchObject(
         buildProblem(409, 'receipt_not_uploaded'),

@@ -38,9 +38,9 @@ describe.each(await startBackends())('$name server', (backend) => {
   describe.each(['first', 'last'])('when the later of two concurrent edits arrives %s', (position) => {
     async function pushBoth(earlierEdit: ChangeSet, laterEdit: ChangeSet) {
       const driver = await createVerifiedDriver(backend);
-      await driver.push({ upserts: tagRecords('trip', [previousTrip, trip, nextTrip]) });
+      await driver.pushChanges({ upserts: tagRecords('trip', [previousTrip, trip, nextTrip]) });
       const edits = position === 'first' ? [laterEdit, earlierEdit] : [earlierEdit, laterEdit];
-      for (const edit of edits) await driver.push(edit);
+      for (const edit of edits) await driver.pushChanges(edit);
       return driver;
     }
 

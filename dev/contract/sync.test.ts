@@ -27,7 +27,7 @@ describe.each(await startBackends())('$name server', (backend) => {
   });
 
   function pushTrips(...trips: Trip[]) {
-    return driver.push({ upserts: tagRecords('trip', trips) });
+    return driver.pushChanges({ upserts: tagRecords('trip', trips) });
   }
 
   describe('POST /sync/push', () => {
@@ -59,8 +59,8 @@ describe.each(await startBackends())('$name server', (backend) => {
         ...tagRecords('vehicle', [vehicle]),
         ...tagRecords('profile', [buildProfile({ id: driver.userId })]),
       ];
-      await driver.push({ upserts });
-      expect(new Set((await driver.pull()).changes)).toEqual(new Set(upserts));
+      await driver.pushChanges({ upserts });
+      expect(new Set((await driver.pullChanges()).changes)).toEqual(new Set(upserts));
     });
 
     it('recomputes the amount and ignores a claim that the client sets', async () => {
@@ -73,9 +73,9 @@ describe.each(await startBackends())('$name server', (backend) => {
     it('acknowledges the retry of a push whose reply was lost, and changes nothing', async () => {
       const mutations = createMutations({ upserts: tagRecords('trip', [buildTrip()]) }, createTestId);
       const firstResults = await driver.pushMutations(mutations);
-      const { cursor } = await driver.pull();
+      const { cursor } = await driver.pullChanges();
       expect(await driver.pushMutations(mutations)).toEqual(firstResults);
-      expect((await driver.pull(cursor)).changes).toEqual([]);
+      expect((await driver.pullChanges(cursor)).changes).toEqual([]);
     });
 
     it('stores the other records when one is rejected', async () => {
@@ -109,7 +109,7 @@ describe.each(await startBackends())('$name server', (backend) => {
     it('keeps a trip deleted when an edit from 19 days before arrives', async () => {
       const trip = buildTrip();
       await pushTrips(trip);
-      await driver.push({ deletions: [{ kind: 'trip', id: trip.id }] });
+      await driver.pushChanges({ deletions: [{ kind: 'trip', id: trip.id }] });
       const results = await pushTrips({ ...trip, updatedAt: toInstant(Date.now() - 19 * DAY_MS) });
       expect(results).toMatchObject([{ status: 'superseded', current: { id: trip.id, deleted: true } }]);
       expect(await driver.listRecords('trip')).toEqual([]);
@@ -122,19 +122,23 @@ describe.each(await startBackends())('$name server', (backend) => {
         ...tagRecords('expense', [buildExpense({ tripId: trip.id })]),
         ...tagRecords('suggestion', [buildSuggestion({ tripId: trip.id })]),
       ];
-      await driver.push({ upserts: children });
-      await driver.push({ deletions: [{ kind: 'trip', id: trip.id }] });
-      expect((await driver.pull()).changes).toMatchObject([{ deleted: true }, { deleted: true }, { deleted: true }]);
+      await driver.pushChanges({ upserts: children });
+      await driver.pushChanges({ deletions: [{ kind: 'trip', id: trip.id }] });
+      expect((await driver.pullChanges()).changes).toMatchObject([
+        { deleted: true },
+        { deleted: true },
+        { deleted: true },
+      ]);
     });
 
     it('keeps an expense that a merge moves away from the deleted trip', async () => {
       const [keptTrip, deletedTrip] = [buildTrip(), buildTrip()];
       const expense = buildExpense({ tripId: deletedTrip.id });
-      await driver.push({
+      await driver.pushChanges({
         upserts: [...tagRecords('trip', [keptTrip, deletedTrip]), ...tagRecords('expense', [expense])],
       });
       const movedExpense = { ...expense, tripId: keptTrip.id, updatedAt: LATER_STAMP };
-      await driver.push({
+      await driver.pushChanges({
         upserts: tagRecords('expense', [movedExpense]),
         deletions: [{ kind: 'trip', id: deletedTrip.id }],
       });
@@ -143,7 +147,7 @@ describe.each(await startBackends())('$name server', (backend) => {
 
     it('accepts a reference to a deleted favourite', async () => {
       const favouriteId = createTestId();
-      await driver.push({ deletions: [{ kind: 'favourite', id: favouriteId }] });
+      await driver.pushChanges({ deletions: [{ kind: 'favourite', id: favouriteId }] });
       expect(await pushTrips(buildTrip({ favouriteId }))).toMatchObject([{ status: 'stored' }]);
     });
 
@@ -160,7 +164,7 @@ describe.each(await startBackends())('$name server', (backend) => {
     it('reprices stored trips for an agreed rate, and keeps their stamps', async () => {
       const trip = buildTrip();
       await pushTrips(trip);
-      await driver.push({ upserts: tagRecords('agreedRate', [buildAgreedRate({ perKmNok: 5.3 })]) });
+      await driver.pushChanges({ upserts: tagRecords('agreedRate', [buildAgreedRate({ perKmNok: 5.3 })]) });
       expect(await driver.listRecords('trip')).toMatchObject([{ amountNok: 53, updatedAt: trip.updatedAt }]);
     });
 
@@ -173,27 +177,27 @@ describe.each(await startBackends())('$name server', (backend) => {
 
   describe('GET /sync/pull', () => {
     it('returns the rate that the app ships with', async () => {
-      expect((await driver.pull()).rates).toEqual([BUNDLED_RATE]);
+      expect((await driver.pullChanges()).rates).toEqual([BUNDLED_RATE]);
     });
 
     it('returns an edit that was made before the previous pull and pushed after it', async () => {
       const trip = buildTrip();
       await pushTrips(trip, buildTrip());
-      const { cursor } = await driver.pull();
+      const { cursor } = await driver.pullChanges();
       const offlineEdit = { ...trip, purpose: 'Befaring', updatedAt: LATER_STAMP };
       await pushTrips(offlineEdit);
-      expect((await driver.pull(cursor)).changes).toEqual([{ kind: 'trip', record: offlineEdit }]);
+      expect((await driver.pullChanges(cursor)).changes).toEqual([{ kind: 'trip', record: offlineEdit }]);
     });
 
     it('pages 502 changes of several kinds as 500 and 2', async () => {
       const vehicles = Array.from({ length: 499 }, () => buildVehicle());
-      await driver.push({
+      await driver.pushChanges({
         upserts: [...tagRecords('vehicle', vehicles), ...tagRecords('trip', [buildTrip(), buildTrip()])],
         deletions: [{ kind: 'trip', id: createTestId() }],
       });
-      const firstPage = await driver.pull();
+      const firstPage = await driver.pullChanges();
       expect([firstPage.changes.length, firstPage.remainingCount]).toEqual([500, 2]);
-      expect(await driver.pull(firstPage.cursor)).toMatchObject({
+      expect(await driver.pullChanges(firstPage.cursor)).toMatchObject({
         changes: [{ kind: 'trip' }, { deleted: true }],
         remainingCount: 0,
       });
@@ -203,7 +207,7 @@ describe.each(await startBackends())('$name server', (backend) => {
       ['is beyond the latest change', (cursor: string) => `${cursor}9`],
       ['has another epoch', () => `${createTestId()}_0`],
     ])('answers 410 to a cursor that %s', async (_name, alterCursor) => {
-      const since = alterCursor((await driver.pull()).cursor);
+      const since = alterCursor((await driver.pullChanges()).cursor);
       expect(await driver.api.get('/sync/pull', { params: { since } })).toMatchObject(
         buildProblem(410, 'cursor_expired'),
       );

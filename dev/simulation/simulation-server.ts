@@ -15,6 +15,6 @@ export async function createDriverAccount(server: TestServer, drives: ChangeSet[
   const user = await server.createAccount();
   const profiles = tagRecords('profile', [buildProfile({ id: user.userId })]);
   const recipients = tagRecords('recipient', [buildRecipient({ email: user.email })]);
-  for (const changeSet of [{ upserts: [...profiles, ...recipients] }, ...drives]) await user.seed(changeSet);
+  for (const changeSet of [{ upserts: [...profiles, ...recipients] }, ...drives]) await user.seedRecords(changeSet);
   return user;
 }

@@ -17,7 +17,9 @@ export async function prepareDatabase(config: Config): Promise<void> {
     const { rowCount } = await context.database.$client.query('select from users where email = $1', [DEMO_LOGIN.email]);
     if (rowCount === 1) return;
     const account = await createTestAccount(context, `http://127.0.0.1:${port}`, DEMO_LOGIN);
-    await account.seed(buildDemoAccount({ userId: account.userId, now: toInstant(Date.now()), createId: randomUUID }));
+    await account.seedRecords(
+      buildDemoAccount({ userId: account.userId, now: toInstant(Date.now()), createId: randomUUID }),
+    );
   } finally {
     await close();
   }

@@ -58,7 +58,7 @@ test.describe('a month of three trips', () => {
     const trips = ['04', '05', '06'].map((day) =>
       buildTrip({ startedAt: `2026-05-${day}T06:00:00.000Z`, vehicleId: vehicle.id }),
     );
-    await account.seed({
+    await account.seedRecords({
       upserts: [
         { kind: 'profile', record: buildProfile({ id: account.userId }) },
         { kind: 'vehicle', record: vehicle },

@@ -90,7 +90,7 @@ test('a month with mistakes, offline drives and two phones is claimed in full', 
 }) => {
   test.slow();
   const account = await server.createAccount({ password: PASSWORD });
-  await account.seed({
+  await account.seedRecords({
     upserts: [
       { kind: 'profile', record: buildProfile({ id: account.userId }) },
       { kind: 'vehicle', record: buildVehicle() },

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
-import { seedDemoAccount, tourLogbook, tourPublicPages, tourReports, tourSettings } from './page-tour';
+import { seedDemoAccount, inspectLogbook, inspectPublicPages, inspectReports, inspectSettings } from './inspect-pages';
 
 async function expectNoViolations(page: Page, viewName: string) {
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -14,17 +14,17 @@ for (const colorScheme of ['light', 'dark'] as const) {
     test.use({ colorScheme, reducedMotion: 'reduce' });
 
     test('finds no violation on the public pages', async ({ page }) => {
-      await tourPublicPages(page, (viewName) => expectNoViolations(page, viewName));
+      await inspectPublicPages(page, (viewName) => expectNoViolations(page, viewName));
     });
 
-    for (const [area, tourArea] of Object.entries({
-      logbook: tourLogbook,
-      reports: tourReports,
-      settings: tourSettings,
+    for (const [area, inspectArea] of Object.entries({
+      logbook: inspectLogbook,
+      reports: inspectReports,
+      settings: inspectSettings,
     })) {
       test(`finds no violation in the ${area} pages`, async ({ page, account }) => {
         await seedDemoAccount(account);
-        await tourArea(page, (viewName) => expectNoViolations(page, viewName));
+        await inspectArea(page, (viewName) => expectNoViolations(page, viewName));
       });
     }
   });

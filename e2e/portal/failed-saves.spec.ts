@@ -58,7 +58,7 @@ test('a save that loses to a newer edit says so', async ({ page, account }) => {
   await openTrip(page, trip);
   await page.route('/sync/push', async (route) => {
     const newerTrip = { ...trip, purpose: 'Fra telefonen', updatedAt: new Date(Date.now() + 1000).toISOString() };
-    await account.seed({ upserts: tagRecords('trip', [newerTrip]) });
+    await account.seedRecords({ upserts: tagRecords('trip', [newerTrip]) });
     await route.continue();
   });
 
@@ -72,7 +72,7 @@ test('a save that loses to a newer edit says so', async ({ page, account }) => {
 test('a save keeps a field that another device changed while the panel was open', async ({ page, account }) => {
   await openTrip(page, trip);
   await expect(getPanel(page)).toBeVisible();
-  await account.seed({
+  await account.seedRecords({
     upserts: tagRecords('trip', [{ ...trip, routeNote: 'Omkjøring', updatedAt: new Date().toISOString() }]),
   });
 
@@ -85,7 +85,7 @@ test('a save keeps a field that another device changed while the panel was open'
 test('an edit in the table keeps a field that another device changed', async ({ page, account }) => {
   await page.goto(MAY_LOGBOOK_PATH);
   await getField(page, /^Purpose of/).fill('Befaring');
-  await account.seed({
+  await account.seedRecords({
     upserts: tagRecords('trip', [{ ...trip, routeNote: 'Omkjøring', updatedAt: new Date().toISOString() }]),
   });
 
@@ -97,7 +97,7 @@ test('an edit in the table keeps a field that another device changed', async ({ 
 test('a save of a trip that another device deleted says so', async ({ page, account }) => {
   await openTrip(page, trip);
   await expect(getPanel(page)).toBeVisible();
-  await account.seed({ deletions: [{ kind: 'trip', id: trip.id }] });
+  await account.seedRecords({ deletions: [{ kind: 'trip', id: trip.id }] });
 
   await savePurposeInPanel(page, 'Befaring');
 

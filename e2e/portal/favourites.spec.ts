@@ -20,7 +20,7 @@ test('a new favourite gets the coordinates of the address that is chosen by keyb
 
 test.describe('a stored favourite', () => {
   test.beforeEach(async ({ page, account }) => {
-    await account.seed({ upserts: tagRecords('favourite', [buildFavourite()]) });
+    await account.seedRecords({ upserts: tagRecords('favourite', [buildFavourite()]) });
     await seedTrips(account, [buildTrip({ startedAt: new Date(Date.now() - 86_400_000).toISOString() })]);
     await page.goto('/portal/favourites');
   });

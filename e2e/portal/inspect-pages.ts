@@ -29,12 +29,12 @@ async function inspectDialog(page: Page, viewName: string, inspect: Inspect) {
 }
 
 export function seedDemoAccount(account: TestAccount) {
-  return account.seed(
+  return account.seedRecords(
     buildDemoAccount({ userId: account.userId, now: '2026-06-10T10:00:00.000Z', createId: randomUUID }),
   );
 }
 
-export async function tourPublicPages(page: Page, inspect: Inspect) {
+export async function inspectPublicPages(page: Page, inspect: Inspect) {
   await inspectPages(page, ['help', 'privacy', 'unknown-page', 'sign-in', 'register'], inspect);
   await getButton(page, 'Create account').click();
   await inspect('register with errors');
@@ -45,7 +45,7 @@ export async function tourPublicPages(page: Page, inspect: Inspect) {
   await inspect('code entry');
 }
 
-export async function tourLogbook(page: Page, inspect: Inspect) {
+export async function inspectLogbook(page: Page, inspect: Inspect) {
   await inspectPages(page, ['logbook?month=2026-01', 'logbook?month=2026-06'], inspect);
   await getButton(page, 'June 2026').click();
   await inspectDialog(page, 'month picker', inspect);
@@ -73,7 +73,7 @@ export async function tourLogbook(page: Page, inspect: Inspect) {
   await inspect('trip panel with an error');
 }
 
-export async function tourReports(page: Page, inspect: Inspect) {
+export async function inspectReports(page: Page, inspect: Inspect) {
   await inspectPages(page, ['review?month=2026-05', 'review?month=2026-06'], inspect);
   await getButton(page, /^\d+ trips$/)
     .last()
@@ -104,7 +104,7 @@ export async function tourReports(page: Page, inspect: Inspect) {
   await inspect('correction');
 }
 
-export async function tourSettings(page: Page, inspect: Inspect) {
+export async function inspectSettings(page: Page, inspect: Inspect) {
   await inspectPages(page, ['help', 'settings/profile', 'settings/display'], inspect);
   const dialogButtons = {
     favourites: /^Edit /,

@@ -126,7 +126,7 @@ test('a second recipient gets a marked copy', async ({ page, account, server }) 
     kind: 'accountant',
     email: `books-${account.userId}@example.com`,
   });
-  await account.seed({ upserts: tagRecords('recipient', [accountant]) });
+  await account.seedRecords({ upserts: tagRecords('recipient', [accountant]) });
   await page.goto(`/portal/reports/${claim.id}`);
 
   await getButton(page, 'Send a copy').click();

@@ -21,7 +21,7 @@ test('a trip from the phone is sent from the portal with a receipt, and shows as
   server,
 }) => {
   const { recipient } = await seedClaimant(account);
-  await account.seed({ upserts: tagRecords('vehicle', [buildVehicle()]) });
+  await account.seedRecords({ upserts: tagRecords('vehicle', [buildVehicle()]) });
 
   await test.step('record on the phone', async () => {
     await phone.signIn({ email: account.email, password: PASSWORD });

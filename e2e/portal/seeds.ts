@@ -22,7 +22,7 @@ export function seedTrips(
   trips: Trip[],
   { expenses = [], suggestions = [] }: { expenses?: Expense[]; suggestions?: Suggestion[] } = {},
 ) {
-  return account.seed({
+  return account.seedRecords({
     upserts: [
       ...tagRecords('trip', trips),
       ...tagRecords('expense', expenses),
@@ -35,7 +35,7 @@ export function seedTrips(
 export function seedRecordedTrip(account: TestAccount, trip: Trip) {
   const trackVersion = createTestId();
   const points = buildRouteTrack([{ northM: 0 }, { northM: 10_000 }], { startedAt: trip.startedAt });
-  return account.seed({
+  return account.seedRecords({
     upserts: tagRecords('trip', [{ ...trip, trackVersion }]),
     tracks: [{ tripId: trip.id, trackVersion, points }],
   });
@@ -45,7 +45,9 @@ export function seedRecordedTrip(account: TestAccount, trip: Trip) {
 export async function seedClaimant(account: TestAccount) {
   const profile = buildProfile({ id: account.userId });
   const recipient = buildRecipient({ email: `payroll-${account.userId}@example.com` });
-  await account.seed({ upserts: [...tagRecords('profile', [profile]), ...tagRecords('recipient', [recipient])] });
+  await account.seedRecords({
+    upserts: [...tagRecords('profile', [profile]), ...tagRecords('recipient', [recipient])],
+  });
   return { profile, recipient };
 }
 
@@ -53,7 +55,7 @@ export async function seedClaimant(account: TestAccount) {
 export async function seedSentClaim(account: TestAccount, trips: Trip[]) {
   const { profile, recipient } = await seedClaimant(account);
   const claim = buildClaim(buildReportSource({ email: account.email, profile, recipients: [recipient], trips }));
-  await account.seed({ upserts: [...tagRecords('trip', trips), ...tagRecords('report', [claim])] });
+  await account.seedRecords({ upserts: [...tagRecords('trip', trips), ...tagRecords('report', [claim])] });
   await account.api.post(`/reports/${claim.id}/send`).send({ deliveryMethod: 'external' }).expect(200);
   return { claim, recipient };
 }

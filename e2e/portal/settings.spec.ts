@@ -28,7 +28,7 @@ test('the first vehicle becomes the default', async ({ page, account }) => {
 test('a deleted vehicle leaves the list but stays on its trip', async ({ page, account }) => {
   const vehicle = buildVehicle();
   const trip = buildMayTrip(4, { vehicleId: vehicle.id });
-  await account.seed({ upserts: [...tagRecords('vehicle', [vehicle]), ...tagRecords('trip', [trip])] });
+  await account.seedRecords({ upserts: [...tagRecords('vehicle', [vehicle]), ...tagRecords('trip', [trip])] });
   await page.goto('/portal/settings/vehicles');
 
   for (const name of ['Delete AB12345', 'Delete']) await getButton(page, name).click();

@@ -22,7 +22,7 @@ test.describe('a recorded draft of 10.0 km', () => {
 
   test.beforeEach(async ({ page, account }) => {
     await seedRecordedTrip(account, trip);
-    await account.seed({ upserts: tagRecords('favourite', [buildFavourite()]) });
+    await account.seedRecords({ upserts: tagRecords('favourite', [buildFavourite()]) });
     await page.goto(MAY_LOGBOOK_PATH);
     await getTripRows(page).getByRole('link').press('Enter');
     await expect(page.getByRole('img', { name: 'The route of the trip' })).toBeVisible();

@@ -16,7 +16,7 @@ it.each([
   [91, false],
 ])('after %i days, sessions, codes, rate limits and mutation ids remain: %s', async (dayCount, isKept) => {
   const account = await server.createAccount();
-  await account.seed({ upserts: tagRecords('trip', [buildTrip()]) });
+  await account.seedRecords({ upserts: tagRecords('trip', [buildTrip()]) });
   await server.api.post('/auth/code/request').send({ email: account.email });
 
   await deleteExpiredRows(database, Date.now() + dayCount * DAY_MS);

@@ -23,7 +23,7 @@ it('finishes a push in progress after SIGTERM, and exits with code 0', async () 
   const account = await createTestAccount(server.context, instance.url);
 
   const [results, exitCode] = await withAccountLock(database, account.userId, async () => {
-    const blockedPush = account.push({ upserts: tagRecords('trip', [buildTrip()]) });
+    const blockedPush = account.pushChanges({ upserts: tagRecords('trip', [buildTrip()]) });
     await expect.poll(countBlockedQueries, POLL_OPTIONS).toBe(1);
     const exit = instance.stop('SIGTERM');
     await expect.poll(() => fetch(`${instance.url}/health`).catch(() => 'refused'), POLL_OPTIONS).toBe('refused');

@@ -11,7 +11,7 @@ import { useTestServer } from './use-test-server';
 
 const server = await useTestServer();
 const owner = await createFullAccount(server);
-const ownerPage = await owner.account.pull();
+const ownerPage = await owner.account.pullChanges();
 
 const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
   Object.entries(pathItem).map(([method, { operationId, security }]) => ({
@@ -101,36 +101,38 @@ describe.each(operations.filter(({ isPublic }) => !isPublic))('$method $path', (
 
     expect(response).toMatchObject(operation.path.includes('{id}') ? { status: 404 } : { ok: true });
     expect(returnedIds).toEqual([]);
-    expect((await owner.account.pull()).changes).toEqual(ownerPage.changes);
+    expect((await owner.account.pullChanges()).changes).toEqual(ownerPage.changes);
   });
 });
 
 describe("a push that names another account's ids", () => {
   it('does not overwrite the record', async () => {
     const otherAccount = await server.createAccount();
-    await otherAccount.seed({
+    await otherAccount.seedRecords({
       upserts: tagRecords('trip', [buildTrip({ id: owner.trip.id, updatedAt: '2026-06-02T00:00:00.000Z' })]),
     });
-    expect((await owner.account.pull()).changes).toEqual(ownerPage.changes);
+    expect((await owner.account.pullChanges()).changes).toEqual(ownerPage.changes);
   });
 
   it('does not delete the record', async () => {
     const otherAccount = await server.createAccount();
-    await otherAccount.push({ deletions: ownerPage.changes.map(getRecordKey) });
-    expect((await owner.account.pull()).changes).toEqual(ownerPage.changes);
+    await otherAccount.pushChanges({ deletions: ownerPage.changes.map(getRecordKey) });
+    expect((await owner.account.pullChanges()).changes).toEqual(ownerPage.changes);
   });
 
   it('gives no access to the track or the receipt', async () => {
     const otherAccount = await server.createAccount();
     const trip = { ...owner.trip, vehicleId: null, favouriteId: null };
-    await otherAccount.seed({ upserts: [...tagRecords('trip', [trip]), ...tagRecords('expense', [owner.expense])] });
+    await otherAccount.seedRecords({
+      upserts: [...tagRecords('trip', [trip]), ...tagRecords('expense', [owner.expense])],
+    });
     expect((await otherAccount.api.get(`/trips/${trip.id}/track`)).status).toBe(404);
     expect((await otherAccount.api.get(`/expenses/${owner.expense.id}/receipt`)).status).toBe(404);
   });
 
   it('inherits no claim from the trip', async () => {
     const otherAccount = await server.createAccount();
-    await otherAccount.seed({
+    await otherAccount.seedRecords({
       upserts: tagRecords('trip', [buildTrip({ splitFromTripId: owner.trip.id, reportId: owner.report.id })]),
     });
     expect(await otherAccount.listRecords('trip')).toMatchObject([{ reportId: null }]);
@@ -162,8 +164,8 @@ describe("a push that names another account's ids", () => {
     ],
   ])('is rejected for a reference in %s', async (field, upsert) => {
     const otherAccount = await server.createAccount();
-    await otherAccount.seed({ upserts: tagRecords('recipient', [recipient]) });
-    expect(await otherAccount.push({ upserts: [upsert] })).toMatchObject([
+    await otherAccount.seedRecords({ upserts: tagRecords('recipient', [recipient]) });
+    expect(await otherAccount.pushChanges({ upserts: [upsert] })).toMatchObject([
       { status: 'rejected', code: 'unknown_reference', fields: [field] },
     ]);
   });

@@ -39,7 +39,7 @@ export async function createFullAccount(server: TestServer) {
     { lat: 59.913, lng: 10.748, timestampMs: Date.parse(trip.startedAt), accuracyM: 5, isAfterGap: false },
   ];
 
-  await account.seed({
+  await account.seedRecords({
     upserts: [
       ...tagRecords('profile', [profile]),
       ...tagRecords('vehicle', [vehicle]),

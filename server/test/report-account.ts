@@ -22,14 +22,14 @@ export async function createReportAccount(server: TestServer, overrides: Partial
   const profile = buildProfile({ ...overrides.profile, id: account.userId });
   const source = buildReportSource({ ...overrides, email: account.email, profile, recipients: [recipient] });
   const claim = { ...buildClaim(source), updatedAt: SIGNED_AT };
-  await account.seed({ upserts: tagSourceRecords({ ...source, reports: [claim] }) });
+  await account.seedRecords({ upserts: tagSourceRecords({ ...source, reports: [claim] }) });
 
   return {
     ...account,
     source,
     recipient,
     claim,
-    pushReport: (report: Report) => account.seed({ upserts: tagRecords('report', [report]) }),
+    pushReport: (report: Report) => account.seedRecords({ upserts: tagRecords('report', [report]) }),
     sendReport: (report = claim, body = {}) => account.api.post(`/reports/${report.id}/send`).send(body),
     listMails: () => server.mailbox.listMails(recipient.email),
     /** Uploads a JPEG with `paddingByteCount` trailing bytes for each receipt of the claim. */

@@ -28,10 +28,10 @@ export interface TestAccount {
   /** Sends requests with the account's token. */
   api: supertest.Agent;
   /** Pushes the upserts and deletions, in as many requests as the batch limit requires. */
-  push(changeSet: ChangeSet): Promise<PushResult[]>;
-  /** As `push`, but also uploads the tracks, and throws unless everything is stored. */
-  seed(changeSet: ChangeSet): Promise<void>;
-  pull(since?: string): Promise<PullPage>;
+  pushChanges(changeSet: ChangeSet): Promise<PushResult[]>;
+  /** As `pushChanges`, but also uploads the tracks, and throws unless everything is stored. */
+  seedRecords(changeSet: ChangeSet): Promise<void>;
+  pullChanges(since?: string): Promise<PullPage>;
   /** Reads live records from the database. */
   listRecords<Kind extends RecordKind>(kind: Kind): Promise<RecordsByKind[Kind][]>;
 }
@@ -57,7 +57,7 @@ export async function createTestAccount(
   const { token } = await createSession(database, config, user);
   const api = supertest.agent(serverUrl).auth(token, { type: 'bearer' });
 
-  async function push(changeSet: ChangeSet): Promise<PushResult[]> {
+  async function pushChanges(changeSet: ChangeSet): Promise<PushResult[]> {
     const queue = sortMutations(createMutations(changeSet, randomUUID));
     const results: PushResult[] = [];
     while (queue.length > 0) {
@@ -70,8 +70,8 @@ export async function createTestAccount(
     return results;
   }
 
-  async function seed(changeSet: ChangeSet): Promise<void> {
-    const failure = (await push(changeSet)).find((result) => result.status !== 'stored');
+  async function seedRecords(changeSet: ChangeSet): Promise<void> {
+    const failure = (await pushChanges(changeSet)).find((result) => result.status !== 'stored');
     if (failure) throw new Error(`A seeded record was not stored: ${JSON.stringify(failure)}`);
     for (const { tripId, trackVersion, points } of changeSet.tracks ?? []) {
       await api
@@ -86,9 +86,9 @@ export async function createTestAccount(
     email,
     token,
     api,
-    push,
-    seed,
-    pull: async (since) => (await api.get('/sync/pull').query({ since }).expect(200)).body,
+    pushChanges,
+    seedRecords,
+    pullChanges: async (since) => (await api.get('/sync/pull').query({ since }).expect(200)).body,
     listRecords: (kind) => listRecords(database, user.id, kind),
   };
 }

@@ -28,7 +28,7 @@ export interface Editor<Values> {
   isDirty: boolean;
   isSaving: boolean;
   saveError: Error | null;
-  submit: (event?: SyntheticEvent) => void;
+  submitForm: (event?: SyntheticEvent) => void;
 }
 
 /** Keeps the first issue of each field. */
@@ -36,7 +36,7 @@ function toFormErrors(issues: ValidationIssue[], language: Language): FormErrors
   return Object.fromEntries(issues.toReversed().map((issue) => [issue.field, describeFieldError(issue, language)]));
 }
 
-/** A form that the domain validates. A failed save keeps the values, so that `submit` retries it. */
+/** A form that the domain validates. A failed save keeps the values, so that `submitForm` retries it. */
 export function useEditor<Values extends object>(options: EditorOptions<Values>): Editor<Values> {
   const { storedValues, initialEdits, rebase = rebaseFormValues, validate, confirmSave, save, onSaved } = options;
   const language = useLanguage();
@@ -60,7 +60,7 @@ export function useEditor<Values extends object>(options: EditorOptions<Values>)
     form.setValues(rebase(submission, storedValues));
   });
 
-  async function submit(event?: SyntheticEvent): Promise<void> {
+  async function submitForm(event?: SyntheticEvent): Promise<void> {
     event?.preventDefault();
     // React bubbles a dialog's submit event to the form that rendered the dialog.
     event?.stopPropagation();
@@ -71,5 +71,5 @@ export function useEditor<Values extends object>(options: EditorOptions<Values>)
     if (!confirmSave || (await confirmSave(submission))) mutation.mutate(submission);
   }
 
-  return { form, submission, isDirty, isSaving: mutation.isPending, saveError: mutation.error, submit };
+  return { form, submission, isDirty, isSaving: mutation.isPending, saveError: mutation.error, submitForm };
 }

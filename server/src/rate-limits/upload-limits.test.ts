@@ -33,11 +33,13 @@ it.each([
 
 it('stores a push when the quota for receipts is used', async () => {
   const account = await createLimitedAccount(getUploadLimits('uploadReceipt').kilobytes);
-  expect(await account.push({ upserts: tagRecords('trip', [buildTrip()]) })).toMatchObject([{ status: 'stored' }]);
+  expect(await account.pushChanges({ upserts: tagRecords('trip', [buildTrip()]) })).toMatchObject([
+    { status: 'stored' },
+  ]);
 });
 
 it('refuses a pull with changes above the request limit', async () => {
   const account = await createLimitedAccount(PULL_LIMIT);
-  await account.seed({ upserts: tagRecords('trip', [buildTrip()]) });
+  await account.seedRecords({ upserts: tagRecords('trip', [buildTrip()]) });
   expect((await account.api.get('/sync/pull')).status).toBe(429);
 });

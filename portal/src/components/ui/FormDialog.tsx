@@ -26,10 +26,10 @@ export function FormDialog<Values>({ title, editor, onClose, children }: FormDia
 
   return (
     <Dialog title={title} isActive={!isConfirming} onClose={requestClose}>
-      <form noValidate onSubmit={editor.submit}>
+      <form noValidate onSubmit={editor.submitForm}>
         <Stack>
           {children}
-          <ErrorBanner error={editor.saveError} onRetry={editor.submit} />
+          <ErrorBanner error={editor.saveError} onRetry={editor.submitForm} />
           <DialogActions confirmLabel={t('save')} isBusy={editor.isSaving} onCancel={requestClose} />
         </Stack>
       </form>

@@ -52,7 +52,7 @@ it('holds the receipt and the sent files unchanged', () => {
 
 it.each([0, 200, 401])('writes %i trips as one JSON array', async (tripCount) => {
   const otherAccount = await server.createAccount();
-  await otherAccount.seed({
+  await otherAccount.seedRecords({
     upserts: tagRecords(
       'trip',
       Array.from({ length: tripCount }, () => buildTrip()),

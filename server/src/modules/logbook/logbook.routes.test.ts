@@ -16,7 +16,7 @@ describe('GET /logbook', () => {
       '2026-04-30T22:00:00.000Z',
       '2026-04-30T21:59:00.000Z',
     ];
-    await account.seed({
+    await account.seedRecords({
       upserts: tagRecords(
         'trip',
         startTimes.map((startedAt) => buildTrip({ startedAt })),
@@ -34,7 +34,7 @@ describe('GET /logbook', () => {
     const trips = [buildTrip(), buildTrip({ startedAt: '2026-06-04T06:00:00.000Z' })];
     const expenses = trips.map((trip) => buildExpense({ tripId: trip.id }));
     const suggestions = trips.map((trip) => buildSuggestion({ tripId: trip.id }));
-    await account.seed({
+    await account.seedRecords({
       upserts: [
         ...tagRecords('trip', trips),
         ...tagRecords('expense', expenses),
@@ -59,7 +59,7 @@ describe('GET /account/records', () => {
   it('returns the live records and the rate table', async () => {
     const account = await server.createAccount();
     const [vehicle, deletedVehicle] = [buildVehicle(), buildVehicle()];
-    await account.seed({
+    await account.seedRecords({
       upserts: tagRecords('vehicle', [vehicle, deletedVehicle]),
       deletions: [{ kind: 'vehicle', id: deletedVehicle.id }],
     });

@@ -98,9 +98,9 @@ describe('a crash between SMTP and commit', () => {
 });
 
 describe('a push during sending', () => {
-  function pushTripEdit({ source, seed }: Awaited<ReturnType<typeof createReportAccount>>) {
+  function pushTripEdit({ source, seedRecords }: Awaited<ReturnType<typeof createReportAccount>>) {
     const { trips } = editTrip(source, 0, { purpose: 'Befaring', updatedAt: '2026-06-02T00:00:00.000Z' });
-    return seed({ upserts: tagRecords('trip', trips) });
+    return seedRecords({ upserts: tagRecords('trip', trips) });
   }
 
   it('is stored while Chromium prints, and stops the mail', async () => {

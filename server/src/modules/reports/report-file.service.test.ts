@@ -45,7 +45,7 @@ describe('the PDF', () => {
     const account = await createReportAccount(server);
     await account.sendReport().expect(200);
 
-    await account.seed({ deletions: account.claim.tripIds.map((id) => ({ kind: 'trip', id })) });
+    await account.seedRecords({ deletions: account.claim.tripIds.map((id) => ({ kind: 'trip', id })) });
 
     expect(account.listMails()[0]?.attachments[0]?.content.equals(await downloadPdf(account))).toBe(true);
   });

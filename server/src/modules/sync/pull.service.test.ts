@@ -12,9 +12,9 @@ it('does not move the cursor past a write that is not yet committed', async () =
   const trip = buildTrip();
   const { cursor } = await withAccountLock(server.context.database, account.userId, async (transaction) => {
     await writeVersions(transaction, account.userId, tagRecords('trip', [trip]));
-    return account.pull();
+    return account.pullChanges();
   });
-  expect((await account.pull(cursor)).changes).toEqual([{ kind: 'trip', record: trip }]);
+  expect((await account.pullChanges(cursor)).changes).toEqual([{ kind: 'trip', record: trip }]);
 });
 
 it('returns each change of three overlapping writers once', async () => {
@@ -23,14 +23,16 @@ it('returns each change of three overlapping writers once', async () => {
   let cursor: string | undefined;
 
   async function pullOnce() {
-    const page = await account.pull(cursor);
+    const page = await account.pullChanges(cursor);
     pulledIds.push(...selectRecords(page.changes, 'trip').map((trip) => trip.id));
     cursor = page.cursor;
   }
 
   const trips = Array.from({ length: 60 }, () => buildTrip());
   for (let index = 0; index < trips.length; index += 3) {
-    const pushes = trips.slice(index, index + 3).map((trip) => account.seed({ upserts: tagRecords('trip', [trip]) }));
+    const pushes = trips
+      .slice(index, index + 3)
+      .map((trip) => account.seedRecords({ upserts: tagRecords('trip', [trip]) }));
     await Promise.race(pushes);
     await Promise.all([pullOnce(), ...pushes]);
   }

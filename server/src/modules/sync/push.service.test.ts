@@ -32,9 +32,9 @@ describe('a sent report', () => {
     const fullAccount = await createFullAccount(server);
     const { account } = fullAccount;
     const [report] = await account.listRecords('report');
-    const { cursor } = await account.pull();
-    await account.seed(buildChangeSet(fullAccount));
-    expect(selectRecords((await account.pull(cursor)).changes, 'report')).toEqual([
+    const { cursor } = await account.pullChanges();
+    await account.seedRecords(buildChangeSet(fullAccount));
+    expect(selectRecords((await account.pullChanges(cursor)).changes, 'report')).toEqual([
       { ...report, isChangedAfterSending: true },
     ]);
   });
@@ -45,21 +45,21 @@ describe('a sent report', () => {
       { ...trip, gpsDistanceKm: 4, distanceKm: 4, updatedAt },
       buildTrip({ distanceKm: 6, splitFromTripId: trip.id }),
     ];
-    await account.seed({ upserts: tagRecords('trip', parts) });
+    await account.seedRecords({ upserts: tagRecords('trip', parts) });
     expect(await account.listRecords('trip')).toMatchObject([{ reportId: report.id }, { reportId: report.id }]);
   });
 
   it('is not affected by a new agreed rate', async () => {
     const { account } = await createFullAccount(server);
-    const { cursor } = await account.pull();
-    await account.seed({ upserts: tagRecords('agreedRate', [buildAgreedRate()]) });
-    expect((await account.pull(cursor)).changes).toMatchObject([{ kind: 'agreedRate' }]);
+    const { cursor } = await account.pullChanges();
+    await account.seedRecords({ upserts: tagRecords('agreedRate', [buildAgreedRate()]) });
+    expect((await account.pullChanges(cursor)).changes).toMatchObject([{ kind: 'agreedRate' }]);
   });
 });
 
 it("purges a deleted trip's track and receipts", async () => {
   const { account, trip } = await createFullAccount(server);
-  await account.seed({ deletions: [{ kind: 'trip', id: trip.id }] });
+  await account.seedRecords({ deletions: [{ kind: 'trip', id: trip.id }] });
   const rowCounts = [tracks, receipts].map((table) =>
     server.context.database.$count(table, eq(table.userId, account.userId)),
   );
@@ -69,7 +69,7 @@ it("purges a deleted trip's track and receipts", async () => {
 it('purges the points of a replaced track', async () => {
   const { account, trip } = await createFullAccount(server);
   const trimmedTrip = { ...trip, gpsDistanceKm: 4, distanceKm: 4, trackVersion: createTestId(), updatedAt };
-  await account.seed({ upserts: tagRecords('trip', [trimmedTrip]) });
+  await account.seedRecords({ upserts: tagRecords('trip', [trimmedTrip]) });
   expect(await server.context.database.$count(tracks, eq(tracks.userId, account.userId))).toBe(0);
 });
 
@@ -85,7 +85,9 @@ it.each([
 ])('rejects a trip whose %s is %j, and stores the next one', async (field, value) => {
   const account = await server.createAccount();
   const validTrip = buildTrip();
-  const results = await account.push({ upserts: tagRecords('trip', [{ ...buildTrip(), [field]: value }, validTrip]) });
+  const results = await account.pushChanges({
+    upserts: tagRecords('trip', [{ ...buildTrip(), [field]: value }, validTrip]),
+  });
   expect(results).toContainEqual(
     expect.objectContaining({ status: 'rejected', code: 'invalid_record', fields: [field] }),
   );
@@ -95,7 +97,7 @@ it.each([
 it('rejects a trip with a million malformed visits', async () => {
   const account = await server.createAccount();
   const trip = buildTrip({ visits: Array(1_000_000).fill({}) });
-  expect(await account.push({ upserts: tagRecords('trip', [trip]) })).toMatchObject([
+  expect(await account.pushChanges({ upserts: tagRecords('trip', [trip]) })).toMatchObject([
     { status: 'rejected', fields: ['visits'] },
   ]);
 });
@@ -108,6 +110,6 @@ it('keeps the latest of 10 concurrent edits', async () => {
     purpose: `Møte ${hour}`,
     updatedAt: `2026-05-05T0${hour}:00:00.000Z`,
   }));
-  await Promise.all(edits.map((edit) => account.push({ upserts: tagRecords('trip', [edit]) })));
+  await Promise.all(edits.map((edit) => account.pushChanges({ upserts: tagRecords('trip', [edit]) })));
   expect(await account.listRecords('trip')).toMatchObject([{ purpose: 'Møte 9' }]);
 });

@@ -11,7 +11,7 @@ interface AuthFormProps<Values> {
 
 export function AuthForm<Values>({ editor, submitLabel, children }: AuthFormProps<Values>): ReactElement {
   return (
-    <form noValidate onSubmit={editor.submit}>
+    <form noValidate onSubmit={editor.submitForm}>
       <Stack>
         {children}
         <ErrorBanner error={editor.saveError} />

@@ -9,7 +9,7 @@ import { useLanguage } from '../../../i18n/use-format';
 import { AuthForm } from '../components/AuthForm';
 import { AuthLink } from '../components/AuthLink';
 import { AuthPage } from '../components/AuthPage';
-import { register } from '../services/auth.service';
+import { registerAccount } from '../services/auth.service';
 
 export function RegisterPage(): ReactElement {
   const { t } = useTranslation('auth');
@@ -18,7 +18,7 @@ export function RegisterPage(): ReactElement {
     storedValues: { email: '', password: '' },
     validate: ({ values }) =>
       collectIssues({ email: checkEmail(normaliseEmail(values.email)), password: checkPassword(values.password) }),
-    save: ({ values }) => register(values, language),
+    save: ({ values }) => registerAccount(values, language),
   });
   const { form } = editor;
 

@@ -21,7 +21,7 @@ export async function signIn({ email, password }: Credentials, language: Languag
   setToken(token);
 }
 
-export async function register({ email, password }: Credentials, language: Language): Promise<void> {
+export async function registerAccount({ email, password }: Credentials, language: Language): Promise<void> {
   const body = { email: normaliseEmail(email), password, language };
   const { token } = await readBody(api.POST('/auth/register', { body }));
   setToken(token);

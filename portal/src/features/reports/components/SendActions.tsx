@@ -22,7 +22,7 @@ export function SendActions({ report, canEmail }: { report: Report; canEmail: bo
   const language = useLanguage();
   const navigate = useNavigate();
   const { confirm } = useConfirm();
-  const { commit } = useCommit();
+  const { commitChangeSet } = useCommit();
   const name = report.recipientName;
   const state = getReportState(report);
   const delivery = useMutation({
@@ -51,7 +51,7 @@ export function SendActions({ report, canEmail }: { report: Report; canEmail: bo
 
   async function discardReport(): Promise<void> {
     if (!(await confirmAction('discard'))) return;
-    commit(
+    commitChangeSet(
       { upserts: tagRecords('report', [{ ...report, isDiscarded: true }]) },
       () => void navigate(getPreviewPath(report)),
     );

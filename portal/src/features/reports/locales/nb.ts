@@ -6,7 +6,7 @@ export const nb: typeof en = {
   newReport: 'Ny rapport',
   recipient: 'Mottaker',
   includePrivate: 'Ta med private turer',
-  includePrivateHint: 'Bare dato og kjørelengde, aldri steder eller klokkeslett.',
+  includePrivateHint: 'Bare dato og avstand, aldri steder eller klokkeslett.',
   generate: 'Lag rapport',
   regenerate: 'Lag på nytt',
   delivery: 'Sending',
@@ -38,7 +38,7 @@ export const nb: typeof en = {
   },
   allClaimed: { title: 'Alt er rapportert', description: 'Alle fullførte jobbturer i perioden er med i en rapport.' },
   totals: {
-    toClaim: 'Til gode for {{period}}',
+    toClaim: 'Til utbetaling for {{period}}',
     trips: 'Turer',
     distance: 'Kjørt',
     allowance: 'Godtgjørelse',

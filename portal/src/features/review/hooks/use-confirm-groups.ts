@@ -13,17 +13,17 @@ interface GroupConfirmation {
 }
 
 export function useConfirmGroups(currentTrips: Trip[]): GroupConfirmation {
-  const { commit, isCommitting } = useCommit();
+  const { commitChangeSet, isCommitting } = useCommit();
   const [undoStack, setUndoStack] = useState<Confirmation[][]>([]);
   const latestConfirmations = undoStack.at(-1) ?? [];
 
   function confirmGroups(groups: AnsweredGroup[]): void {
     const confirmations = groups.flatMap((group) => group.confirmations);
-    commit(saveConfirmations(confirmations), () => setUndoStack((stack) => [...stack, confirmations]));
+    commitChangeSet(saveConfirmations(confirmations), () => setUndoStack((stack) => [...stack, confirmations]));
   }
 
   function undoLatest(): void {
-    commit(undoConfirmations(latestConfirmations, currentTrips, createId), () =>
+    commitChangeSet(undoConfirmations(latestConfirmations, currentTrips, createId), () =>
       setUndoStack((stack) => stack.filter((confirmations) => confirmations !== latestConfirmations)),
     );
   }

@@ -11,10 +11,10 @@ interface SettingsFormProps<Values> {
 
 export function SettingsForm<Values>({ editor, submitLabel, children }: SettingsFormProps<Values>): ReactElement {
   return (
-    <form noValidate onSubmit={editor.submit}>
+    <form noValidate onSubmit={editor.submitForm}>
       <Stack>
         {children}
-        <ErrorBanner error={editor.saveError} onRetry={editor.submit} />
+        <ErrorBanner error={editor.saveError} onRetry={editor.submitForm} />
         <Group justify="flex-end">
           <Button type="submit" loading={editor.isSaving}>
             {submitLabel}

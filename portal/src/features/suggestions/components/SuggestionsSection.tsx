@@ -70,14 +70,14 @@ function SuggestionRow({ suggestion, onAccept, onDismiss, onDenyFerry }: Suggest
 export function SuggestionsSection({ aggregate }: { aggregate: TripAggregate }): ReactElement | null {
   const { t } = useTranslation('suggestions');
   const { rateTables } = useAccount();
-  const { commit } = useCommit();
+  const { commitChangeSet } = useCommit();
   const confirmReportedEdit = useConfirmReportedEdit();
   const suggestions = [...listOpenSuggestions(aggregate.suggestions), ...listFareFreeCrossings(aggregate)];
   const certainSuggestions = listCertainSuggestions(aggregate.suggestions);
   if (suggestions.length === 0) return null;
 
   async function changeTrip(changeSet: ChangeSet): Promise<void> {
-    if (await confirmReportedEdit([aggregate.trip])) commit(changeSet);
+    if (await confirmReportedEdit([aggregate.trip])) commitChangeSet(changeSet);
   }
 
   const acceptAllButton = certainSuggestions.length > 1 && (
@@ -97,7 +97,7 @@ export function SuggestionsSection({ aggregate }: { aggregate: TripAggregate }):
             key={suggestion.id}
             suggestion={suggestion}
             onAccept={() => changeTrip(acceptSuggestions(aggregate, [suggestion], rateTables))}
-            onDismiss={() => commit(dismissSuggestion(suggestion))}
+            onDismiss={() => commitChangeSet(dismissSuggestion(suggestion))}
             onDenyFerry={() => changeTrip(denyFerryCrossing(aggregate, suggestion, rateTables))}
           />
         ))}

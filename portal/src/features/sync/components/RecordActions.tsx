@@ -19,7 +19,7 @@ interface RecordActionsProps {
 export function RecordActions({ name, deletion, deletionMessage, onEdit }: RecordActionsProps): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useConfirm();
-  const { commit } = useCommit();
+  const { commitChangeSet } = useCommit();
 
   async function deleteRecord(): Promise<void> {
     const isConfirmed = await confirm({
@@ -28,7 +28,7 @@ export function RecordActions({ name, deletion, deletionMessage, onEdit }: Recor
       confirmLabel: t('delete'),
       isDestructive: true,
     });
-    if (isConfirmed) commit(deletion, () => showSuccessToast(t('itemDeleted', { name })));
+    if (isConfirmed) commitChangeSet(deletion, () => showSuccessToast(t('itemDeleted', { name })));
   }
 
   return (

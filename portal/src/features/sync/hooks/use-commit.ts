@@ -5,7 +5,7 @@ import { commitChanges } from '../services/commit.service';
 type OnCommitted = () => void;
 
 interface Commit {
-  commit: (changeSet: ChangeSet, onCommitted?: OnCommitted) => void;
+  commitChangeSet: (changeSet: ChangeSet, onCommitted?: OnCommitted) => void;
   /** For changes that need data from the server. Once `prepare` has succeeded, a retry does not run it again. */
   prepareAndCommit: (prepare: () => Promise<ChangeSet>, onCommitted?: OnCommitted) => void;
   isCommitting: boolean;
@@ -15,7 +15,7 @@ interface Commit {
 export function useCommit(): Commit {
   const { mutate: runStep, isPending } = useAction((step: () => Promise<void>) => step());
 
-  function commit(changeSet: ChangeSet, onCommitted?: OnCommitted): void {
+  function commitChangeSet(changeSet: ChangeSet, onCommitted?: OnCommitted): void {
     runStep(async () => {
       await commitChanges(changeSet);
       onCommitted?.();
@@ -23,8 +23,8 @@ export function useCommit(): Commit {
   }
 
   function prepareAndCommit(prepare: () => Promise<ChangeSet>, onCommitted?: OnCommitted): void {
-    runStep(async () => commit(await prepare(), onCommitted));
+    runStep(async () => commitChangeSet(await prepare(), onCommitted));
   }
 
-  return { commit, prepareAndCommit, isCommitting: isPending };
+  return { commitChangeSet, prepareAndCommit, isCommitting: isPending };
 }

@@ -31,7 +31,7 @@ export function TripPanel({ aggregate }: { aggregate: TripAggregate }): ReactEle
 
   const footer = (
     <>
-      <ErrorBanner error={editor.saveError} onRetry={editor.submit} />
+      <ErrorBanner error={editor.saveError} onRetry={editor.submitForm} />
       <Group gap="xs">
         {isSaved && <TripActions aggregate={aggregate} hasUnsavedEdits={editor.isDirty} />}
         <Button type="submit" form={formId} ml="auto" miw={110} loading={editor.isSaving}>
@@ -47,7 +47,7 @@ export function TripPanel({ aggregate }: { aggregate: TripAggregate }): ReactEle
       footer={footer}
       onClose={requestClose}
     >
-      <Box component="form" id={formId} display="contents" noValidate onSubmit={editor.submit}>
+      <Box component="form" id={formId} display="contents" noValidate onSubmit={editor.submitForm}>
         <Stack gap="sm">
           {trip.trackVersion !== null && <TripMap aggregate={aggregate} />}
           <AmountCard editor={editor} />

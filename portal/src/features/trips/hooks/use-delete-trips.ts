@@ -9,7 +9,7 @@ import { useTripPanel } from './use-trip-panel';
 export function useDeleteTrips(): (trips: Trip[]) => Promise<void> {
   const { t } = useTranslation(['trips', 'common']);
   const { confirm } = useConfirm();
-  const { commit } = useCommit();
+  const { commitChangeSet } = useCommit();
   const { openTripId, closePanel } = useTripPanel();
 
   return async (trips) => {
@@ -22,7 +22,7 @@ export function useDeleteTrips(): (trips: Trip[]) => Promise<void> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    commit(deleteTrips(trips), () => {
+    commitChangeSet(deleteTrips(trips), () => {
       if (trips.some(({ id }) => id === openTripId)) closePanel();
       showSuccessToast(t('deletion.done', { count }));
     });
