@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 
@@ -25,20 +24,35 @@ export function FigureColumns({ figures }: { figures: Figure[] }): ReactElement 
   );
 }
 
+interface ValueRowProps {
+  value: ReactElement;
+  accessible?: boolean;
+  children: ReactNode;
+}
+
+/** Shows `value` to the right of `children`, or below them where large text leaves them too little width. */
+export function ValueRow({ value, accessible, children }: ValueRowProps): ReactElement {
+  return (
+    <Row isWrapping align="flex-start" accessible={accessible} style={styles.row}>
+      <View style={styles.label}>{children}</View>
+      {value}
+    </Row>
+  );
+}
+
 /** One line of a table: the label to the left, the value to the right. */
 export function FigureRow({ label, value, isTotal }: Figure & { isTotal?: boolean }): ReactElement {
   return (
-    <View accessible style={styles.row}>
-      <AppText variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'secondary'} style={styles.label}>
+    <ValueRow accessible value={<AppText variant={isTotal ? 'heading' : 'strong'}>{value}</AppText>}>
+      <AppText variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'secondary'}>
         {label}
       </AppText>
-      <AppText variant={isTotal ? 'heading' : 'strong'}>{value}</AppText>
-    </View>
+    </ValueRow>
   );
 }
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, maxWidth: '100%' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  label: { flexGrow: 1, flexBasis: '55%' },
+  row: { rowGap: 0 },
+  label: { flexGrow: 1, flexBasis: '55%', alignSelf: 'center' },
 });

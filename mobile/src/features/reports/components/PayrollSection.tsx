@@ -7,9 +7,8 @@ import {
 } from '@veilogg/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { AppText, Card, FigureRow, Row, Section } from '../../../components/ui';
+import { AppText, Card, FigureRow, Section, ValueRow } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 
 function PayrollLine({ row: { kind, treatment, basis, amountNok } }: { row: PayrollRow }): ReactElement {
@@ -17,17 +16,12 @@ function PayrollLine({ row: { kind, treatment, basis, amountNok } }: { row: Payr
   const { payrollKinds, treatments } = REPORT_TEXTS[language];
   const product = basis ? ` · ${formatKm(basis.distanceKm)} × ${formatDecimal(basis.perKmNok, 2)}` : '';
   return (
-    <Row accessible align="flex-start" justify="space-between" gap="sm">
-      <View style={styles.labels}>
-        <AppText>{payrollKinds[kind]}</AppText>
-        <AppText variant="caption" color="secondary">
-          {treatments[treatment] + product}
-        </AppText>
-      </View>
-      <AppText variant="strong" style={styles.amount}>
-        {formatNok(amountNok)}
+    <ValueRow accessible value={<AppText variant="strong">{formatNok(amountNok)}</AppText>}>
+      <AppText>{payrollKinds[kind]}</AppText>
+      <AppText variant="caption" color="secondary">
+        {treatments[treatment] + product}
       </AppText>
-    </Row>
+    </ValueRow>
   );
 }
 
@@ -48,8 +42,3 @@ export function PayrollSection({ changes }: { changes: LineChanges }): ReactElem
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  labels: { flex: 1 },
-  amount: { flexShrink: 0 },
-});

@@ -10,7 +10,7 @@ import {
 import type { Favourite } from '@veilogg/domain/records';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, Column, Row } from '../../../components/ui';
+import { AppText, Button, Card, Column, Row, ValueRow } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 import { AnswerEditor } from './AnswerEditor';
 import { ProposalSummary } from './ProposalSummary';
@@ -28,14 +28,11 @@ function GroupHeading({ group, route }: { group: AnsweredGroup; route: string })
   if (expensesNok > 0) figures.push(t('expenses', { amount: formatNok(expensesNok) }));
   return (
     <Column gap="xs">
-      <Row align="flex-start">
-        <Column isFlexible>
-          <AppText variant="strong" role="heading">
-            {route}
-          </AppText>
-        </Column>
-        <AppText variant="strong">{formatNok(totalNok)}</AppText>
-      </Row>
+      <ValueRow value={<AppText variant="strong">{formatNok(totalNok)}</AppText>}>
+        <AppText variant="strong" role="heading">
+          {route}
+        </AppText>
+      </ValueRow>
       <AppText variant="caption" color="secondary">
         {figures.join(' · ')}
       </AppText>

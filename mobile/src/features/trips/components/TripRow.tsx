@@ -5,7 +5,7 @@ import { formatAddress, formatRoute, getTripStatus } from '@veilogg/domain/trips
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { AppText, Badge, Column, IconTile, Row, Touchable } from '../../../components/ui';
+import { AppText, Badge, Column, IconTile, Row, Touchable, ValueRow } from '../../../components/ui';
 import { useFormat } from '../../../i18n/use-format';
 import { RADIUS, SPACING, useTheme } from '../../../theme';
 import { TRIP_TYPE_ICONS } from './trip-type-icons';
@@ -84,14 +84,17 @@ export function TripRow(props: TripRowProps): ReactElement {
     >
       <TripIcon trip={trip} isSelected={isSelected} />
       <Column gap="xs" isFlexible>
-        <Row isWrapping align="flex-start" style={styles.heading}>
-          <AppText variant="strong" color={trip.purpose ? 'text' : 'secondary'} numberOfLines={2} style={styles.title}>
+        <ValueRow
+          value={
+            <AppText variant="strong" color={trip.type === 'work' ? 'text' : 'secondary'}>
+              {formatNok(trip.amountNok)}
+            </AppText>
+          }
+        >
+          <AppText variant="strong" color={trip.purpose ? 'text' : 'secondary'} numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="strong" color={trip.type === 'work' ? 'text' : 'secondary'}>
-            {formatNok(trip.amountNok)}
-          </AppText>
-        </Row>
+        </ValueRow>
         <View>
           <PlaceLine time={start.time} address={trip.startAddress} />
           <PlaceLine time={toOsloTime(trip.endedAt)} address={trip.endAddress} />
@@ -111,9 +114,6 @@ export function TripRow(props: TripRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, borderWidth: 1, borderRadius: RADIUS.card },
-  heading: { rowGap: 0 },
-  // With large text, the amount wraps to a line below the title.
-  title: { flexGrow: 1, flexBasis: '45%' },
   time: { flexShrink: 0 },
   details: { flexGrow: 1 },
 });
