@@ -92,3 +92,11 @@ describe.each([null, 5, 20])('with accuracy %s, the length is within 1 percent',
     expect(getErrorPercent(drive.drive(200))).toBeLessThan(1);
   });
 });
+
+it('loses under 0.6 percent at 20 corners that each follow a red light, with precise fixes', () => {
+  const drive = new Drive();
+  for (let index = 0; index < 20; index++)
+    driveArc(drive.drive(150 + 7 * index, 40).stand(0.7), 10, 90 * (-1) ** index, 15);
+  drive.drive(200);
+  expect(getTrackLengthM(buildDriveTrack(drive).points)).toBeGreaterThan(0.994 * getTrackLengthM(drive.fixes));
+});

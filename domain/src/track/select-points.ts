@@ -14,6 +14,8 @@ const DRIVING_WINDOW_MS = 20 * SECOND_MS;
 const MAX_SPACING_M = 50;
 const MAX_INTERVAL_MS = 10 * SECOND_MS;
 const MIN_CORNER_DEG = 60;
+/** With less precise fixes, a second point in a corner adds more noise than shape. */
+const MAX_PRECISE_ACCURACY_M = 8;
 /** Between fixes this far apart in time, a straight line is measurably shorter than the road. */
 const MIN_SPARSE_INTERVAL_MS = 4 * SECOND_MS;
 /** The share of a bend's turn that gives the road's length: 0.29 for a circular arc and 1 for a sharp corner. */
@@ -61,6 +63,11 @@ function findCornerFix(fixes: Fix[], bend: Bend): Fix | null {
   return Math.abs(bend.entryTurnDeg + bend.exitTurnDeg) > MIN_CORNER_DEG ? findMiddleFix(fixes, bend) : null;
 }
 
+function findPreciseCornerFix(fixes: Fix[], bend: Bend): Fix | null {
+  const fix = findCornerFix(fixes, bend);
+  return (fix?.accuracyM ?? Infinity) <= MAX_PRECISE_ACCURACY_M ? fix : null;
+}
+
 /** Halves the segment until its parts are at most 50 m and 10 s long. Returns the end point of each part. */
 function subdivideSegment(fixes: Fix[], segment: Segment<Fix>): Fix[] {
   const { from, to } = segment;
@@ -91,6 +98,6 @@ export function selectPoints(fixes: Fix[]): Fix[] {
   if (lastFix.timestampMs > getSpan(spacedFixes).to.timestampMs) spacedFixes.push(lastFix);
 
   const laterPoints = listSegments(spacedFixes).flatMap((segment) => subdivideSegment(fixes, segment));
-  const points = [getSpan(fixes).from, ...laterPoints];
+  const points = insertIntoBends([getSpan(fixes).from, ...laterPoints], (bend) => findPreciseCornerFix(fixes, bend));
   return insertIntoBends(points, (bend) => findCornerFix(fixes, bend) ?? interpolateCurve(fixes, bend));
 }
