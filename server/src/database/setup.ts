@@ -23,7 +23,8 @@ function describeConnectionError(error: unknown, { host, port, user, database }:
     code === INSUFFICIENT_PRIVILEGE ||
     String(error).includes('SASL')
   ) {
-    return `PostgreSQL refused the login of "${user ?? ''}": create the role as the README says, and put its name and password in DATABASE_URL in .env.`;
+    const login = user ? `the login of "${user}"` : 'a login without a role name';
+    return `PostgreSQL refused ${login}: create the role as the README says, and put its name and password in DATABASE_URL in .env.`;
   }
   return `PostgreSQL is unreachable at ${host}:${port}: start it, or correct DATABASE_URL in .env.`;
 }
