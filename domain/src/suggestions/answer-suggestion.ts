@@ -12,14 +12,17 @@ export interface Acceptance {
   amountNok?: number | null;
 }
 
+function getPassageTimeMs({ passedAt }: Suggestion | Expense): number {
+  return passedAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(passedAt);
+}
+
 /** Tolls and ferries in track order, then passengers. */
+export function sortByPassage<Item extends Suggestion | Expense>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => getPassageTimeMs(first) - getPassageTimeMs(second));
+}
+
 export function listOpenSuggestions(suggestions: Suggestion[]): Suggestion[] {
-  function getSortKey({ passedAt }: Suggestion): number {
-    return passedAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(passedAt);
-  }
-  return suggestions
-    .filter(({ status }) => status === 'open')
-    .sort((first, second) => getSortKey(first) - getSortKey(second));
+  return sortByPassage(suggestions.filter(({ status }) => status === 'open'));
 }
 
 /** What "Accept all" accepts. An uncertain suggestion needs an answer of its own. */

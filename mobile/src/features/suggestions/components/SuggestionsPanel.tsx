@@ -1,5 +1,10 @@
-import type { Expense, Suggestion, TripAggregate } from '@veilogg/domain/records';
-import { listCertainSuggestions, listFareFreeCrossings, listOpenSuggestions } from '@veilogg/domain/suggestions';
+import type { TripAggregate } from '@veilogg/domain/records';
+import {
+  listCertainSuggestions,
+  listFareFreeCrossings,
+  listOpenSuggestions,
+  sortByPassage,
+} from '@veilogg/domain/suggestions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
@@ -11,10 +16,6 @@ import { UnpricedExpenseRow } from './UnpricedExpenseRow';
 interface SuggestionsPanelProps {
   aggregate: TripAggregate;
   onLayout: ViewProps['onLayout'];
-}
-
-function getSortKey({ passedAt }: Suggestion | Expense): number {
-  return passedAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(passedAt);
 }
 
 /**
@@ -29,7 +30,7 @@ export function SuggestionsPanel({ aggregate, onLayout }: SuggestionsPanelProps)
   const unpricedExpenses = aggregate.expenses.filter(
     ({ fromSuggestion, amountNok }) => fromSuggestion && amountNok === null,
   );
-  const items = [...suggestions, ...unpricedExpenses].sort((a, b) => getSortKey(a) - getSortKey(b));
+  const items = sortByPassage([...suggestions, ...unpricedExpenses]);
   if (items.length === 0) return null;
 
   const hasUncertainSuggestion = suggestions.some(({ isUncertain }) => isUncertain);
